@@ -1,0 +1,44 @@
+/**
+ * @typedef {'pdf-too-large' | 'pdf-too-many-pages' | 'pdf-password' | 'pdf-too-little-text'
+ *   | 'pdf-garbled' | 'pdf-empty' | 'pdf-not-pdf' | 'pdf-damaged' | 'pdf-unavailable' | 'pdf-reader-failed'} PdfErrorCode
+ * @typedef {'offline' | 'key-missing' | 'key-invalid' | 'quota' | 'rate-limit' | 'daily-limit'
+ *   | 'model-unavailable' | 'unreachable' | 'timeout' | 'service-error' | 'rejected' | 'refused'
+ *   | 'bad-response' | 'script-unusable' | 'script-language' | 'speech-unusable'} ServiceErrorCode
+ * @typedef {'low-storage' | 'storage-full' | 'database-newer' | 'database-corrupt' | 'open-elsewhere'
+ *   | 'audio-missing' | 'playback-failed' | 'dictionary-unavailable' | 'interrupted'} DeviceErrorCode
+ * @typedef {PdfErrorCode | ServiceErrorCode | DeviceErrorCode | 'unknown'} ErrorCode
+ */
+
+/**
+ * An error as it is stored and dispatched. `detail` is the service's own words, already scrubbed.
+ * @typedef {{code: ErrorCode, detail?: string}} Failure
+ */
+
+export class AppError extends Error {
+  /**
+   * @param {ErrorCode} code
+   * @param {string} [detail]
+   */
+  constructor(code, detail) {
+    super(detail ? `${code}: ${detail}` : code);
+    this.name = 'AppError';
+    this.code = code;
+    this.detail = detail;
+  }
+}
+
+// How Node, browsers, SQLite, Android and iOS each say that the disk is full.
+const DISK_FULL = /ENOSPC|QuotaExceeded|SQLITE_FULL|disk is full|no space left|out of space|DOMAIN640/i;
+
+/**
+ * The text of an unexpected error is dropped, because it may hold the key.
+ * @param {unknown} error
+ * @returns {Failure}
+ */
+export function toFailure(error) {
+  if (error instanceof AppError) {
+    return error.detail ? {code: error.code, detail: error.detail} : {code: error.code};
+  }
+  const {name, code, message} = Object(error);
+  return {code: DISK_FULL.test(`${name} ${code} ${message}`) ? 'storage-full' : 'unknown'};
+}

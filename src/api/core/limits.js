@@ -1,0 +1,14 @@
+const MEGABYTE = 1024 * 1024;
+
+export const MAX_PDF_BYTES = 30 * MEGABYTE;
+export const MAX_PDF_PAGES = 200;
+export const MIN_SOURCE_CHARS = 500;
+export const MAX_SOURCE_CHARS = 120_000;
+export const MAX_TITLE_CHARS = 80;
+export const MAX_RESEARCH_SOURCES = 5;
+export const MIN_FREE_BYTES = 200 * MEGABYTE;
+
+export const LENGTH_MINUTES = {short: 5, medium: 10, long: 20};
+
+/** Words a minute in English, characters a minute in Japanese. */
+export const SPEAKING_PACE = {en: 150, ja: 300};

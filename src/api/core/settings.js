@@ -1,0 +1,16 @@
+/** @import {Language, Settings} from './types.js' */
+
+/**
+ * @param {Language} deviceLanguage
+ * @returns {Settings}
+ */
+export const defaultSettings = deviceLanguage => ({
+  defaultLanguage: deviceLanguage,
+  defaultLength: 'medium',
+  pauseOnLookup: true,
+  playbackRate: 1,
+  textScale: 1,
+  textModel: '',
+  speechModel: '',
+  dataNoteSeen: false,
+});

@@ -1,0 +1,110 @@
+/** The records that every layer shares. All of them are plain data, so they can sit in Redux. */
+
+/** @import {Failure} from './errors.js' */
+
+/** @typedef {'en' | 'ja'} Language */
+/** @typedef {'short' | 'medium' | 'long'} LengthPreset */
+/** @typedef {'easy' | 'standard'} Level */
+/** @typedef {'A' | 'B'} Speaker */
+/** @typedef {'extract' | 'research' | 'script' | 'audio' | 'save'} Step */
+/** @typedef {'generating' | 'ready' | 'failed' | 'cancelled'} EpisodeStatus */
+/** @typedef {{first: number, last: number}} PageRange Counted from 1, both ends included. */
+/** @typedef {{page: number, text: string}} SourcePage */
+
+/**
+ * What the learner chooses on New Episode.
+ * @typedef {object} EpisodeOptions
+ * @property {string} title
+ * @property {Language} language
+ * @property {LengthPreset} lengthPreset
+ * @property {Level} level
+ * @property {1 | 2} hosts
+ * @property {boolean} webResearch
+ * @property {PageRange | null} pageRange Null only when the device could not count the pages.
+ */
+
+/**
+ * @typedef {object} EpisodeState
+ * @property {string} id
+ * @property {EpisodeStatus} status
+ * @property {Step} step The earliest unfinished step.
+ * @property {number} progress From 0 to 1.
+ * @property {Failure | null} failure
+ * @property {string} sourceFileName
+ * @property {number} sourcePageCount
+ * @property {'pending' | 'found' | 'nothing' | 'skipped' | null} research Null when research is off.
+ * @property {boolean} demo Made by the keyless demo, not by OpenAI.
+ * @property {string} textModel
+ * @property {string} speechModel
+ * @property {Record<Speaker, string>} voices
+ * @property {number} linesWritten
+ * @property {number} linesRecorded
+ * @property {number} durationSec The playable part: the whole episode once it is ready.
+ * @property {number} lastPositionSec
+ * @property {string} createdAt
+ * @property {string} updatedAt
+ */
+
+/** @typedef {EpisodeOptions & EpisodeState} Episode */
+
+/**
+ * @typedef {object} Chapter
+ * @property {number} position
+ * @property {'opening' | 'body' | 'close'} kind The interface names the opening and the close itself.
+ * @property {string} title
+ * @property {number[]} pages
+ * @property {boolean} complete No line will be added to it.
+ */
+
+/**
+ * One host's turn, as stored. Chapter and line are its key, and never change.
+ * @typedef {object} Line
+ * @property {number} chapter
+ * @property {number} line
+ * @property {Speaker} speaker
+ * @property {string} text
+ * @property {string | null} translation
+ * @property {number[]} pages
+ * @property {string[]} sourceIds
+ * @property {number | null} audioBytes Length of its samples, without the WAV header. Null until recorded.
+ */
+
+/** @typedef {Pick<Line, 'chapter' | 'line'>} LineKey */
+
+/**
+ * A line in its place on the timeline. `startSec` is null beyond the playable part.
+ * @typedef {Line & {index: number, startSec: number | null, durationSec: number}} Segment
+ */
+
+/** @typedef {{id: string, title: string, url: string, snippet: string}} ResearchSource */
+
+/** @typedef {{chapters: Chapter[], segments: Segment[], sources: ResearchSource[]}} Script */
+
+/**
+ * What only the running app knows about a job; the rest is on its episode.
+ * @typedef {{episodeId: string, waiting: boolean, activeSteps: Step[]}} Job
+ */
+
+/**
+ * A picked PDF, without its text.
+ * @typedef {object} PdfSummary
+ * @property {string} fileName
+ * @property {number} sizeBytes
+ * @property {number | null} pageCount Null when the reader failed before counting.
+ * @property {number[]} charsPerPage Empty when the device could not read it.
+ * @property {Failure | null} unreadable Why the device got no usable text. OpenAI may still read it.
+ */
+
+/**
+ * @typedef {object} Settings
+ * @property {Language} defaultLanguage
+ * @property {LengthPreset} defaultLength
+ * @property {boolean} pauseOnLookup
+ * @property {number} playbackRate
+ * @property {number} textScale Multiplies the transcript's type size.
+ * @property {string} textModel Empty for the built-in default, so that an update can change it.
+ * @property {string} speechModel Likewise.
+ * @property {boolean} dataNoteSeen
+ */
+
+export {};

@@ -1,0 +1,50 @@
+/** @import {Platform} from './platform/port.js' */
+import {createDictionary} from './dictionary/index.js';
+import {createGeneration} from './generation/index.js';
+import {createLibrary} from './library/index.js';
+import {createSavedWords} from './library/savedWords.js';
+import {createImporter} from './pdf/importer.js';
+import {createPlayback} from './playback/index.js';
+
+/**
+ * Fixed at build time. Both end in `/v1`.
+ * @typedef {{serviceUrl: string, demoUrl: string | null}} Endpoints
+ */
+
+/**
+ * Everything that the app does, apart from showing it. Thunks get it as their extra argument.
+ * @param {Platform} platform
+ * @param {Endpoints} endpoints
+ */
+export function createApi(platform, endpoints) {
+  const library = createLibrary(platform);
+  const playback = createPlayback(platform, library);
+  const generation = createGeneration(platform, library, playback, endpoints);
+
+  return {
+    device: platform.device,
+    secrets: platform.secrets,
+    hasDemo: endpoints.demoUrl !== null,
+    library,
+    playback,
+    generation,
+    importer: createImporter(platform),
+    dictionary: createDictionary(platform),
+    savedWords: createSavedWords(platform, library),
+
+    /** @param {string} id */
+    async deleteEpisode(id) {
+      await generation.stop(id);
+      await playback.close(id);
+      await library.episodes.remove(id);
+    },
+
+    async deleteAllEpisodes() {
+      await generation.stop();
+      await playback.close();
+      await library.episodes.removeAll();
+    },
+  };
+}
+
+/** @typedef {ReturnType<typeof createApi>} Api */

@@ -1,0 +1,51 @@
+/** @import {Sql, Sqlite} from '../platform/sqlite/port.js' */
+import {AppError} from '../core/errors.js';
+import {MIGRATIONS} from './migrations.js';
+
+const CORRUPT = /SQLITE_CORRUPT|SQLITE_NOTADB|malformed|not a database/i;
+
+/**
+ * Opens the database at the current version. A corrupt one is kept aside, and a new one takes its place.
+ * @param {Sqlite} sqlite
+ * @returns {Promise<{sql: Sql, replacedCorrupt: boolean}>}
+ */
+export async function openDatabase(sqlite) {
+  try {
+    return {sql: await openAndMigrate(sqlite), replacedCorrupt: false};
+  } catch (error) {
+    if (!CORRUPT.test(String(Object(error).message))) {
+      throw error;
+    }
+    await sqlite.setAside(`corrupt-${Date.now()}`);
+    return {sql: await openAndMigrate(sqlite), replacedCorrupt: true};
+  }
+}
+
+/** @param {Sqlite} sqlite */
+async function openAndMigrate(sqlite) {
+  const sql = await sqlite.open();
+  try {
+    await sql.query('PRAGMA foreign_keys = ON');
+    await migrate(sql);
+    // Launch reads this table anyway. Checking the others would slow it by the size of the library.
+    const [{quick_check: verdict}] = await sql.query('PRAGMA quick_check(episodes)');
+    if (verdict !== 'ok') {
+      throw new Error('SQLITE_CORRUPT');
+    }
+    return sql;
+  } catch (error) {
+    await sql.close();
+    throw error;
+  }
+}
+
+/** @param {Sql} sql */
+async function migrate(sql) {
+  const [{user_version: version}] = await sql.query('PRAGMA user_version');
+  if (version > MIGRATIONS.length) {
+    throw new AppError('database-newer');
+  }
+  for (let next = version + 1; next <= MIGRATIONS.length; next++) {
+    await sql.batch([...MIGRATIONS[next - 1], `PRAGMA user_version = ${next}`].map(statement => [statement]));
+  }
+}

@@ -1,0 +1,91 @@
+/**
+ * Migration N takes the database from version N - 1 to N. A released migration is never edited.
+ * @type {string[][]}
+ */
+export const MIGRATIONS = [
+  [
+    `CREATE TABLE episodes (
+      id TEXT PRIMARY KEY,
+      title TEXT NOT NULL,
+      language TEXT NOT NULL,
+      lengthPreset TEXT NOT NULL,
+      level TEXT NOT NULL,
+      hosts INTEGER NOT NULL,
+      webResearch INTEGER NOT NULL,
+      pageRange TEXT,
+      status TEXT NOT NULL,
+      step TEXT NOT NULL,
+      progress REAL NOT NULL,
+      failure TEXT,
+      sourceFileName TEXT NOT NULL,
+      sourcePageCount INTEGER NOT NULL,
+      research TEXT,
+      demo INTEGER NOT NULL,
+      textModel TEXT NOT NULL,
+      speechModel TEXT NOT NULL,
+      voices TEXT NOT NULL,
+      linesWritten INTEGER NOT NULL,
+      linesRecorded INTEGER NOT NULL,
+      durationSec REAL NOT NULL,
+      lastPositionSec REAL NOT NULL,
+      createdAt TEXT NOT NULL,
+      updatedAt TEXT NOT NULL
+    )`,
+    `CREATE TABLE sourcePages (
+      episodeId TEXT NOT NULL REFERENCES episodes ON DELETE CASCADE,
+      page INTEGER NOT NULL,
+      text TEXT NOT NULL,
+      PRIMARY KEY (episodeId, page)
+    )`,
+    `CREATE TABLE researchSources (
+      episodeId TEXT NOT NULL REFERENCES episodes ON DELETE CASCADE,
+      id TEXT NOT NULL,
+      title TEXT NOT NULL,
+      url TEXT NOT NULL,
+      snippet TEXT NOT NULL,
+      PRIMARY KEY (episodeId, id)
+    )`,
+    `CREATE TABLE chapters (
+      episodeId TEXT NOT NULL REFERENCES episodes ON DELETE CASCADE,
+      position INTEGER NOT NULL,
+      kind TEXT NOT NULL,
+      title TEXT NOT NULL,
+      pages TEXT NOT NULL,
+      complete INTEGER NOT NULL,
+      PRIMARY KEY (episodeId, position)
+    )`,
+    `CREATE TABLE segments (
+      episodeId TEXT NOT NULL,
+      chapter INTEGER NOT NULL,
+      line INTEGER NOT NULL,
+      speaker TEXT NOT NULL,
+      text TEXT NOT NULL,
+      translation TEXT,
+      pages TEXT NOT NULL,
+      sourceIds TEXT NOT NULL,
+      audioBytes INTEGER,
+      PRIMARY KEY (episodeId, chapter, line),
+      FOREIGN KEY (episodeId, chapter) REFERENCES chapters ON DELETE CASCADE
+    )`,
+    // A copy of the entry and its sentence, so that a rebuilt dictionary changes nothing here.
+    `CREATE TABLE savedWords (
+      id TEXT PRIMARY KEY,
+      episodeId TEXT NOT NULL REFERENCES episodes ON DELETE CASCADE,
+      chapter INTEGER NOT NULL,
+      line INTEGER NOT NULL,
+      language TEXT NOT NULL,
+      headword TEXT NOT NULL,
+      reading TEXT NOT NULL,
+      partsOfSpeech TEXT NOT NULL,
+      glosses TEXT NOT NULL,
+      sentence TEXT NOT NULL,
+      wordStart INTEGER NOT NULL,
+      wordEnd INTEGER NOT NULL,
+      savedAt TEXT NOT NULL,
+      UNIQUE (episodeId, headword, reading)
+    )`,
+    'CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT NOT NULL)',
+    // Files that a committed change has freed. A row outlives a kill, so the next launch ends the removal.
+    'CREATE TABLE pendingRemovals (path TEXT PRIMARY KEY)',
+  ],
+];

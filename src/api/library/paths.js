@@ -1,0 +1,24 @@
+/** @import {LineKey} from '../core/types.js' */
+
+export const EPISODES_FOLDER = 'episodes';
+
+/** @param {string} episodeId */
+export const episodeFolder = episodeId => `${EPISODES_FOLDER}/${episodeId}`;
+
+/** @param {string} episodeId */
+export const joinedAudioPath = episodeId => `${episodeFolder(episodeId)}/episode.wav`;
+
+/** @param {string} episodeId */
+export const partsFolder = episodeId => `${episodeFolder(episodeId)}/parts`;
+
+/**
+ * @param {string} episodeId
+ * @param {LineKey} key
+ */
+export const partPath = (episodeId, {chapter, line}) => `${partsFolder(episodeId)}/${chapter}-${line}.wav`;
+
+/**
+ * The copy of a PDF that waits to be read by the service.
+ * @param {string} episodeId
+ */
+export const scanPath = episodeId => `${episodeFolder(episodeId)}/source.pdf`;

@@ -1,0 +1,27 @@
+/** @import {Language, Settings} from '../core/types.js' */
+/** @import {Sql} from '../platform/sqlite/port.js' */
+import {defaultSettings} from '../core/settings.js';
+
+/**
+ * @param {Sql} sql
+ * @param {Language} deviceLanguage
+ */
+export function createSettings(sql, deviceLanguage) {
+  return {
+    /** @returns {Promise<Settings>} */
+    async read() {
+      const rows = await sql.query('SELECT name, value FROM settings');
+      const saved = Object.fromEntries(rows.map(({name, value}) => [name, JSON.parse(value)]));
+      return {...defaultSettings(deviceLanguage), ...saved};
+    },
+
+    /** @param {Partial<Settings>} changes */
+    update: changes =>
+      sql.batch(
+        Object.entries(changes).map(([name, value]) => [
+          'INSERT OR REPLACE INTO settings (name, value) VALUES (?, ?)',
+          [name, JSON.stringify(value)],
+        ]),
+      ),
+  };
+}

@@ -1,0 +1,68 @@
+/** @import {Row, SqlValue, Statement} from '../platform/sqlite/port.js' */
+
+/**
+ * Maps records to the rows of one table, whose columns are named as the record's fields. Names come only
+ * from the code; every value is bound.
+ * @template {object} Fields
+ */
+export class Table {
+  /**
+   * @param {string} name
+   * @param {{json?: (keyof Fields & string)[], flags?: (keyof Fields & string)[]}} [columns] Those that SQLite has no type for.
+   */
+  constructor(name, {json = [], flags = []} = {}) {
+    this.name = name;
+    /** @type {string[]} */
+    this.json = json;
+    /** @type {string[]} */
+    this.flags = flags;
+  }
+
+  /**
+   * @param {Row} row
+   * @returns {Fields}
+   */
+  read = row => {
+    const record = {...row};
+    this.json.forEach(column => (record[column] = JSON.parse(row[column])));
+    this.flags.forEach(column => (record[column] = Boolean(row[column])));
+    return /** @type {Fields} */ (record);
+  };
+
+  /**
+   * @param {Fields & Row} record May hold key columns beside the fields.
+   * @param {string} [onConflict]
+   * @returns {Statement}
+   */
+  insert(record, onConflict = '') {
+    const columns = Object.keys(record);
+    const slots = columns.map(() => '?');
+    return [`INSERT INTO ${this.name} (${columns}) VALUES (${slots}) ${onConflict}`, this.#values(record)];
+  }
+
+  /**
+   * @param {Record<string, SqlValue>} key
+   * @param {Partial<Fields>} changes
+   * @returns {Statement}
+   */
+  update(key, changes) {
+    const assign = (/** @type {object} */ fields) => Object.keys(fields).map(column => `${column} = ?`);
+    return [
+      `UPDATE ${this.name} SET ${assign(changes)} WHERE ${assign(key).join(' AND ')}`,
+      [...this.#values(changes), ...Object.values(key)],
+    ];
+  }
+
+  /**
+   * @param {Row} record
+   * @returns {SqlValue[]}
+   */
+  #values(record) {
+    return Object.entries(record).map(([column, value]) => {
+      if (this.flags.includes(column)) {
+        return Number(value);
+      }
+      return this.json.includes(column) && value !== null ? JSON.stringify(value) : value;
+    });
+  }
+}

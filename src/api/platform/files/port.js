@@ -1,0 +1,20 @@
+/**
+ * Part of a file to be written: bytes in base64, or another file from an offset to its end. Audio stays in
+ * base64 on its way to the disk, because Hermes would take seconds to decode it.
+ * @typedef {string | {path: string, start: number}} Piece
+ */
+
+/** @typedef {{name: string, size: number, isFolder: boolean}} FolderEntry */
+
+/**
+ * Paths use `/` and are relative to the data folder, which may move.
+ * @typedef {object} Files
+ * @property {(path: string, pieces: Piece[]) => Promise<void>} write Replaces the file, and makes its folders.
+ * @property {(path: string) => Promise<number | null>} size Null when there is no such file.
+ * @property {(folder: string) => Promise<FolderEntry[]>} list Empty when there is no such folder.
+ * @property {(path: string) => Promise<void>} remove A file or a whole folder; a missing one is no error.
+ * @property {() => Promise<number>} freeBytes
+ * @property {(form: FormData, field: string, path: string) => Promise<void>} attachPdf Adds a stored PDF to an upload.
+ */
+
+export {};

@@ -1,0 +1,15 @@
+// Without an extension, the bundler picks each port's twin for the platform.
+import {audio} from './audio';
+import {device} from './device';
+import {dictionary} from './dictionary';
+import {files} from './files';
+import {network} from './network';
+import {pdf} from './pdf';
+import {picker} from './picker';
+import {secrets} from './secrets';
+import {sqlite} from './sqlite';
+
+export {PdfReaderHost} from './pdf';
+
+/** @type {import('./port.js').Platform} */
+export const platform = {audio, device, dictionary, files, network, pdf, picker, secrets, sqlite};

@@ -1,0 +1,16 @@
+/**
+ * All that `api` needs from the machine it runs on. Each port has a tablet twin (`index.js`), a browser
+ * twin (`index.web.js`) and, for tests and tools, a Node twin.
+ * @typedef {object} Platform
+ * @property {import('./audio/port.js').AudioEngine} audio
+ * @property {import('./device/port.js').Device} device
+ * @property {import('./dictionary/port.js').DictionaryFile} dictionary
+ * @property {import('./files/port.js').Files} files
+ * @property {import('./network/port.js').Network} network
+ * @property {import('./pdf/port.js').PdfReader} pdf
+ * @property {import('./picker/port.js').Picker} picker
+ * @property {import('./secrets/port.js').Secrets} secrets
+ * @property {import('./sqlite/port.js').Sqlite} sqlite
+ */
+
+export {};

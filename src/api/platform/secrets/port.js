@@ -1,0 +1,10 @@
+/**
+ * Holds the API key.
+ * @typedef {object} Secrets
+ * @property {boolean} asksToRemember True where there is no keychain, so that keeping the key is the user's choice.
+ * @property {() => Promise<string | null>} readKey
+ * @property {(key: string, remember: boolean) => Promise<void>} writeKey
+ * @property {() => Promise<void>} removeKey
+ */
+
+export {};

@@ -1,0 +1,19 @@
+/** @typedef {string | number | null} SqlValue */
+/** @typedef {Record<string, any>} Row */
+/** @typedef {[sql: string, params?: SqlValue[]]} Statement */
+
+/**
+ * @typedef {object} Sql
+ * @property {(sql: string, params?: SqlValue[]) => Promise<Row[]>} query One statement.
+ * @property {(statements: Statement[]) => Promise<void>} batch All of them or none, unseen by any query until done.
+ * @property {() => Promise<void>} close
+ */
+
+/**
+ * @typedef {object} Sqlite
+ * @property {() => Promise<Sql>} open Opens the library's database, creating it if need be. Rejects with
+ *   `open-elsewhere` while another copy of the app has it.
+ * @property {(suffix: string) => Promise<void>} setAside Renames the closed database, so that `open` starts a new one.
+ */
+
+export {};

@@ -1,0 +1,41 @@
+/** @import {Files} from '../../src/api/platform/files/port.js' */
+import {existsSync, openAsBlob, statSync} from 'node:fs';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+
+/**
+ * @param {string} dataFolder
+ * @returns {Files}
+ */
+export function createNodeFiles(dataFolder) {
+  const absolute = (/** @type {string} */ file) => path.join(dataFolder, file);
+  return {
+    async write(file, pieces) {
+      async function* bytes() {
+        for (const piece of pieces) {
+          yield typeof piece === 'string'
+            ? Buffer.from(piece, 'base64')
+            : (await fs.readFile(absolute(piece.path))).subarray(piece.start);
+        }
+      }
+      await fs.mkdir(path.dirname(absolute(file)), {recursive: true});
+      await fs.writeFile(absolute(file), bytes());
+    },
+    size: async file => statSync(absolute(file), {throwIfNoEntry: false})?.size ?? null,
+    async list(folder) {
+      const names = existsSync(absolute(folder)) ? await fs.readdir(absolute(folder)) : [];
+      return names.map(name => {
+        const stats = statSync(absolute(`${folder}/${name}`));
+        return {name, size: stats.isDirectory() ? 0 : stats.size, isFolder: stats.isDirectory()};
+      });
+    },
+    remove: file => fs.rm(absolute(file), {recursive: true, force: true}),
+    async freeBytes() {
+      const {bavail, bsize} = await fs.statfs(dataFolder);
+      return bavail * bsize;
+    },
+    async attachPdf(form, field, file) {
+      form.append(field, await openAsBlob(absolute(file), {type: 'application/pdf'}), path.basename(file));
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import {createNodeAudio} from './audio.js';
+import {createNodeDevice} from './device.js';
+import {createNodeDictionary} from './dictionary.js';
+import {createNodeFiles} from './files.js';
+import {createNodeNetwork} from './network.js';
+import {createNodePdf} from './pdf.js';
+import {createNodePicker} from './picker.js';
+import {createNodeSecrets} from './secrets.js';
+import {createNodeSqlite} from './sqlite.js';
+
+/**
+ * The platform on which tests, probes and benchmarks run the app's own modules.
+ * @param {string} dataFolder
+ * @param {{key?: string | null}} [options]
+ */
+export function createNodePlatform(dataFolder, {key = null} = {}) {
+  return {
+    audio: createNodeAudio(dataFolder),
+    device: createNodeDevice(),
+    dictionary: createNodeDictionary(),
+    files: createNodeFiles(dataFolder),
+    network: createNodeNetwork(),
+    pdf: createNodePdf(),
+    picker: createNodePicker(dataFolder),
+    secrets: createNodeSecrets(key),
+    sqlite: createNodeSqlite(dataFolder),
+  };
+}

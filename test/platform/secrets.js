@@ -1,0 +1,12 @@
+/**
+ * @param {string | null} key
+ * @returns {import('../../src/api/platform/secrets/port.js').Secrets}
+ */
+export function createNodeSecrets(key) {
+  return {
+    asksToRemember: false,
+    readKey: async () => key,
+    writeKey: async newKey => void (key = newKey),
+    removeKey: async () => void (key = null),
+  };
+}

@@ -1,0 +1,49 @@
+/** @import {Sql, Sqlite} from '../../src/api/platform/sqlite/port.js' */
+import {mkdirSync} from 'node:fs';
+import {rename} from 'node:fs/promises';
+import path from 'node:path';
+import {DatabaseSync} from 'node:sqlite';
+
+/**
+ * @param {string} file
+ * @param {{readOnly?: boolean}} [options]
+ * @returns {Sql}
+ */
+export function openNodeSql(file, options = {}) {
+  // Off at first, as on tablets and in browsers.
+  const db = new DatabaseSync(file, {...options, enableForeignKeyConstraints: false});
+  return {
+    query: async (sql, params = []) =>
+      db
+        .prepare(sql)
+        .all(...params)
+        .map(row => ({...row})),
+    async batch(statements) {
+      db.exec('BEGIN');
+      try {
+        statements.forEach(([sql, params = []]) => db.prepare(sql).run(...params));
+        db.exec('COMMIT');
+      } finally {
+        if (db.isTransaction) {
+          db.exec('ROLLBACK');
+        }
+      }
+    },
+    close: async () => db.close(),
+  };
+}
+
+/**
+ * @param {string} dataFolder
+ * @returns {Sqlite}
+ */
+export function createNodeSqlite(dataFolder) {
+  const file = path.join(dataFolder, 'library.sqlite');
+  return {
+    async open() {
+      mkdirSync(dataFolder, {recursive: true});
+      return openNodeSql(file);
+    },
+    setAside: suffix => rename(file, `${file}.${suffix}`),
+  };
+}

@@ -1,0 +1,32 @@
+import {randomUUID} from 'node:crypto';
+import {DEFAULT_SPEECH_MODEL, DEFAULT_TEXT_MODEL, DEFAULT_VOICES} from '../../src/api/core/models.js';
+
+/** An episode record, ready unless the overrides say otherwise. */
+export const anEpisode = overrides => ({
+  id: randomUUID(),
+  title: 'Photosynthesis',
+  language: 'en',
+  lengthPreset: 'short',
+  level: 'standard',
+  hosts: 2,
+  webResearch: false,
+  pageRange: {first: 1, last: 10},
+  status: 'ready',
+  step: 'save',
+  progress: 1,
+  failure: null,
+  sourceFileName: 'Photosynthesis.pdf',
+  sourcePageCount: 10,
+  research: null,
+  demo: false,
+  textModel: DEFAULT_TEXT_MODEL,
+  speechModel: DEFAULT_SPEECH_MODEL,
+  voices: DEFAULT_VOICES,
+  linesWritten: 0,
+  linesRecorded: 0,
+  durationSec: 0,
+  lastPositionSec: 0,
+  createdAt: '2027-01-05T09:00:00.000Z',
+  updatedAt: '2027-01-05T09:00:00.000Z',
+  ...overrides,
+});
