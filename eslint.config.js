@@ -1,13 +1,23 @@
 import reactNative from '@react-native/eslint-config/flat';
+import typescriptParser from '@typescript-eslint/parser';
 import globals from 'globals';
+import {hermes} from './tools/native/lint/hermes.js';
+import {noBareText} from './tools/native/lint/noBareText.js';
+
+/** Web twins, the web shell, and the PDF reader's page, which a tablet runs in a WebView. */
+const RUNS_IN_BROWSER = ['**/*.web.js', 'web/**', 'src/api/**/page/**'];
 
 /** Imports run components -> reducers -> api, and the upper two see only api/core. */
-const forbidImports = (...patterns) => ({'no-restricted-imports': ['error', {patterns}]});
 const components = {regex: '/components/', message: 'Imports run components -> reducers -> api.'};
 const reducers = {regex: '/reducers/', message: 'Imports run components -> reducers -> api.'};
 const apiBeyondCore = {regex: '/api/(?!core/)', message: 'Only api/core is shared; thunks get the rest.'};
-const outsideSrc = {regex: '^\\.\\./.*\\b(tools|test)/', message: 'The app never imports tools or tests.'};
+const outsideCore = {regex: '^\\.\\./', message: 'api/core is shared upwards, so it stands alone.'};
+const outsideSrc = {regex: '^\\.\\./(.*/)?(tools|test)/', message: 'The app never imports tools or tests.'};
+const node = {regex: '^node:', message: 'The app does not run on Node.'};
 const react = {regex: '^(react|react-native|react-redux|@reduxjs/.*)$', message: 'Use a platform port.'};
+const forbidImports = (...patterns) => ({
+  'no-restricted-imports': ['error', {patterns: [...patterns, outsideSrc, node]}],
+});
 
 export default [
   {ignores: ['.cache/', 'dist/', 'ios/', 'android/']},
@@ -21,11 +31,22 @@ export default [
       'no-void': 'off',
     },
   },
-  {files: ['**/*.web.js', 'web/**'], languageOptions: {globals: globals.browser}},
+  {files: RUNS_IN_BROWSER, languageOptions: {globals: globals.browser}},
   {files: ['tools/**', 'bin/**', 'test/**', '*.config.*'], languageOptions: {globals: globals.node}},
-  {files: ['test/browser/**', 'tools/bench/**'], languageOptions: {globals: globals.browser}},
-  {files: ['src/components/**'], rules: forbidImports(apiBeyondCore, outsideSrc)},
-  {files: ['src/reducers/**'], rules: forbidImports(components, apiBeyondCore, outsideSrc)},
-  {files: ['src/api/**'], rules: forbidImports(components, reducers, outsideSrc, react)},
-  {files: ['src/api/platform/**'], rules: forbidImports(components, reducers, outsideSrc)},
+  {
+    files: ['test/browser/**', 'test/acceptance/**', 'test/support/**', 'tools/bench/**'],
+    languageOptions: {globals: globals.browser},
+  },
+  {files: ['test/native/**'], languageOptions: {globals: globals.jest}},
+  {files: ['index.js', 'src/**'], ignores: RUNS_IN_BROWSER, ...hermes},
+  {
+    files: ['src/components/**'],
+    languageOptions: {parser: typescriptParser, parserOptions: {projectService: true}},
+    plugins: {tablet: {rules: {'no-bare-text': noBareText}}},
+    rules: {'tablet/no-bare-text': 'error', ...forbidImports(apiBeyondCore)},
+  },
+  {files: ['src/reducers/**'], rules: forbidImports(components, apiBeyondCore)},
+  {files: ['src/api/**'], rules: forbidImports(components, reducers, react)},
+  {files: ['src/api/core/**'], rules: forbidImports(outsideCore, react)},
+  {files: ['src/api/platform/**'], rules: forbidImports(components, reducers)},
 ];
