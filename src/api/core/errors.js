@@ -28,7 +28,8 @@ export class AppError extends Error {
 }
 
 // How Node, browsers, SQLite, Android and iOS each say that the disk is full.
-const DISK_FULL = /ENOSPC|QuotaExceeded|SQLITE_FULL|disk is full|no space left|out of space|DOMAIN640/i;
+const DISK_FULL =
+  /ENOSPC|QuotaExceeded|SQLITE_FULL|disk is full|no space left|out of space|NSCocoaErrorDomain:640/i;
 
 /**
  * The text of an unexpected error is dropped, because it may hold the key.

@@ -1,0 +1,66 @@
+/** @import {OpenFile, Picker} from './port.js' */
+import {copyFile, read, stat, unlink} from '@dr.pogodin/react-native-fs';
+import {errorCodes, isErrorWithCode, keepLocalCopy, pick, types} from '@react-native-documents/picker';
+import {AppError, toFailure} from '../../core/errors.js';
+import {absolutePath, makeFoldersFor} from '../files/dataFolder.js';
+import {files} from '../files/index.js';
+
+/** The user's own name for the file may hold anything, a slash included. */
+const COPY_NAME = 'picked.pdf';
+
+/** @param {string} copyError */
+function copyFailure(copyError) {
+  // Android refuses to copy a file of no bytes.
+  if (copyError.startsWith('No data was copied')) {
+    return new AppError('pdf-empty');
+  }
+  const {code} = toFailure({message: copyError});
+  return new AppError(code === 'storage-full' ? code : 'pdf-unavailable');
+}
+
+/**
+ * The picker's address may be a cloud document that can be read only once, from the start.
+ * @param {string} uri
+ * @returns {Promise<OpenFile>}
+ */
+async function openLocalCopy(uri) {
+  const [copy] = await keepLocalCopy({files: [{uri, fileName: COPY_NAME}], destination: 'cachesDirectory'});
+  if (copy.status === 'error') {
+    throw copyFailure(copy.copyError);
+  }
+  const file = decodeURIComponent(copy.localUri.slice('file://'.length));
+  const {size} = await stat(file);
+
+  return {
+    size,
+    // At the end of a file Android rejects, and for a length of 0 iOS reads all the rest.
+    readBase64: async (start, length) =>
+      start < size && length > 0 ? read(file, length, start, 'base64') : '',
+    async copyTo(path) {
+      await makeFoldersFor(path);
+      // iOS does not overwrite.
+      await files.remove(path);
+      await copyFile(file, absolutePath(path));
+    },
+    // Each copy has a folder of its own.
+    close: () => unlink(file.slice(0, -`/${COPY_NAME}`.length)),
+  };
+}
+
+/** @type {Picker} */
+export const picker = {
+  async pickPdf() {
+    try {
+      const [{uri, name, size}] = await pick({type: types.pdf});
+      // iOS leaves out a field that it could not read, where Android gives null.
+      return {name: name ?? COPY_NAME, size: size ?? null, open: () => openLocalCopy(uri)};
+    } catch (error) {
+      const code = isErrorWithCode(error) && error.code;
+      // A second tap, while the picker is on its way up, is no error either.
+      if (code === errorCodes.OPERATION_CANCELED || code === errorCodes.IN_PROGRESS) {
+        return null;
+      }
+      throw new AppError('pdf-unavailable');
+    }
+  },
+};

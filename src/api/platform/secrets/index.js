@@ -1,0 +1,31 @@
+import {
+  ACCESSIBLE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+} from 'react-native-keychain';
+
+const service = 'app.pdftopodcast.openai';
+
+/** @type {import('./port.js').Secrets} */
+export const secrets = {
+  asksToRemember: false,
+
+  async readKey() {
+    // Android can lose the Keystore entry that decrypts it. The app then asks for the key again.
+    const saved = await getGenericPassword({service}).catch(() => null);
+    return saved ? saved.password : null;
+  },
+
+  async writeKey(key) {
+    // Readable while an episode plays behind the lock screen, and never restored to another device.
+    await setGenericPassword('api-key', key, {
+      service,
+      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    });
+  },
+
+  async removeKey() {
+    await resetGenericPassword({service});
+  },
+};

@@ -1,0 +1,15 @@
+import {moveFile} from '@dr.pogodin/react-native-fs';
+import {open} from '@op-engineering/op-sqlite';
+import {absolutePath, DATA_FOLDER, makeDataFolder} from '../files/dataFolder.js';
+import {toSql} from './connection.js';
+
+const NAME = 'library.sqlite';
+
+/** @type {import('./port.js').Sqlite} */
+export const sqlite = {
+  async open() {
+    await makeDataFolder();
+    return toSql(open({name: NAME, location: DATA_FOLDER}));
+  },
+  setAside: suffix => moveFile(absolutePath(NAME), absolutePath(`${NAME}.${suffix}`)),
+};
