@@ -92,6 +92,7 @@
  * @property {number} sizeBytes
  * @property {number | null} pageCount Null when the reader failed before counting.
  * @property {number[]} charsPerPage Empty when the device could not read it.
+ * @property {Language} language Japanese when most of the text is, else English.
  * @property {Failure | null} unreadable Why the device got no usable text. OpenAI may still read it.
  */
 

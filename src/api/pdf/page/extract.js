@@ -1,0 +1,99 @@
+/** @import {PDFPageProxy} from 'pdfjs-dist/legacy/build/pdf.mjs' */
+/** @import {Page} from '../clean/types.js' */
+import {getDocument, Util} from 'pdfjs-dist/legacy/build/pdf.mjs';
+// Loaded beside the API, pdf.js parses on this thread and starts no worker of its own.
+import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+import {AppError} from '../../core/errors.js';
+import {MAX_PDF_PAGES} from '../../core/limits.js';
+
+/* global BUNDLED_CMAPS -- written ahead of this script by the build */
+
+/** The format allows this much junk before its signature. */
+const SIGNATURE_WINDOW = 1024;
+
+/** Gives pdf.js the character maps in the page, without which much Japanese text vanishes, and nothing else. */
+class BundledCMaps {
+  /** @param {{filename: string}} request */
+  async fetch({filename}) {
+    if (!Object.hasOwn(BUNDLED_CMAPS, filename)) {
+      throw new Error(`${filename} is not bundled`);
+    }
+    return Uint8Array.from(atob(BUNDLED_CMAPS[filename]), char => char.charCodeAt(0));
+  }
+}
+
+/**
+ * Every page's text runs, in the order in which the file draws them.
+ * @param {Uint8Array} bytes
+ * @param {(pagesRead: number, pageCount: number) => void} onProgress
+ * @returns {Promise<Page[]>}
+ */
+export async function extractPages(bytes, onProgress) {
+  const document = await openDocument(bytes);
+  if (document.numPages > MAX_PDF_PAGES) {
+    throw new AppError('pdf-too-many-pages');
+  }
+  const pages = [];
+  for (let number = 1; number <= document.numPages; number++) {
+    onProgress(number - 1, document.numPages);
+    pages.push(
+      await document
+        .getPage(number)
+        .then(extractPage)
+        .catch(() => null),
+    );
+  }
+  if (!pages.some(Boolean)) {
+    throw new AppError('pdf-damaged');
+  }
+  return pages.map(page => page ?? {width: 0, height: 0, runs: []});
+}
+
+/** @param {Uint8Array} bytes */
+async function openDocument(bytes) {
+  const signed = String.fromCharCode(...bytes.subarray(0, SIGNATURE_WINDOW)).includes('%PDF-');
+  try {
+    return await getDocument({
+      data: bytes,
+      BinaryDataFactory: BundledCMaps,
+      disableFontFace: true,
+      enableXfa: false,
+      isOffscreenCanvasSupported: false,
+      useSystemFonts: false,
+      useWasm: false,
+      useWorkerFetch: false,
+      verbosity: 0,
+    }).promise;
+  } catch (error) {
+    if (Object(error).name === 'PasswordException') {
+      throw new AppError('pdf-password');
+    }
+    throw new AppError(signed ? 'pdf-damaged' : 'pdf-not-pdf');
+  }
+}
+
+/**
+ * @param {PDFPageProxy} page
+ * @returns {Promise<Page>}
+ */
+async function extractPage(page) {
+  const {width, height, transform} = page.getViewport({scale: 1});
+  const {items} = await page.getTextContent();
+  const runs = items
+    .filter(item => 'str' in item)
+    .map(item => {
+      const [a, b, c, d, x, y] = Util.transform(transform, item.transform);
+      const vertical = item.dir === 'ttb';
+      return {
+        text: item.str,
+        x,
+        y,
+        size: Math.hypot(c, d),
+        length: vertical ? item.height : item.width,
+        angle: vertical ? Math.atan2(-d, -c) : Math.atan2(b, a),
+        vertical,
+        eol: item.hasEOL,
+      };
+    });
+  return {width, height, runs};
+}

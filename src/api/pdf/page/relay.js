@@ -1,0 +1,21 @@
+/** The reader page's only script: it passes messages between the app and the worker that does the reading. */
+
+/** @import {ReaderMessage} from '../messages.js' */
+
+const {ReactNativeWebView} = /** @type {{ReactNativeWebView?: {postMessage: (message: string) => void}}} */ (
+  window
+);
+
+/** @param {string} message */
+const tellApp = message =>
+  ReactNativeWebView ? ReactNativeWebView.postMessage(message) : window.parent.postMessage(message, '*');
+
+const source = JSON.parse(document.getElementById('worker')?.textContent ?? '');
+const worker = new Worker(URL.createObjectURL(new Blob([source], {type: 'text/javascript'})));
+// pdf.js greets whoever started its worker, with an object that is not for the app.
+worker.onmessage = ({data}) => typeof data === 'string' && tellApp(data);
+worker.onerror = () =>
+  tellApp(JSON.stringify(/** @satisfies {ReaderMessage} */ ({type: 'refused', code: 'pdf-reader-failed'})));
+
+// Android's WebView sends its messages to the document, so they are caught on the way down.
+window.addEventListener('message', ({data}) => worker.postMessage(data), {capture: true});

@@ -1,0 +1,43 @@
+/** Runs in the reader page's worker: collects the file, reads it and cleans its text. */
+
+/** @import {PdfErrorCode} from '../../core/errors.js' */
+/** @import {ReaderMessage, Slice} from '../messages.js' */
+import {AppError} from '../../core/errors.js';
+import {cleanDocument} from '../clean/index.js';
+import {extractPages} from './extract.js';
+
+/** @param {ReaderMessage} message */
+const tellApp = message => self.postMessage(JSON.stringify(message));
+
+/** @type {Uint8Array | undefined} */
+let file;
+
+self.onmessage = ({data}) => {
+  /** @type {Slice} */
+  const {size, start, base64} = JSON.parse(data);
+  const bytes = atob(base64);
+  file ??= new Uint8Array(size);
+  for (let index = 0; index < bytes.length; index++) {
+    file[start + index] = bytes.charCodeAt(index);
+  }
+  if (start + bytes.length < size) {
+    tellApp({type: 'more', start: start + bytes.length});
+  } else {
+    read(file);
+  }
+};
+
+/** @param {Uint8Array} bytes */
+async function read(bytes) {
+  try {
+    const pages = await extractPages(bytes, (pagesRead, pageCount) =>
+      tellApp({type: 'progress', pagesRead, pageCount}),
+    );
+    tellApp({type: 'read', text: cleanDocument(pages)});
+  } catch (error) {
+    const code = error instanceof AppError ? /** @type {PdfErrorCode} */ (error.code) : 'pdf-reader-failed';
+    tellApp({type: 'refused', code});
+  }
+}
+
+tellApp({type: 'more', start: 0});

@@ -1,0 +1,62 @@
+/** @import {RefObject} from 'react' */
+/** @import {PdfReader, ReaderListener} from './port.js' */
+import {MainBundlePath} from '@dr.pogodin/react-native-fs';
+import {createRef, useSyncExternalStore} from 'react';
+import {Platform, StyleSheet, View} from 'react-native';
+import {WebView} from 'react-native-webview';
+import {Emitter} from '../../core/emitter.js';
+
+const PAGE_NAME = 'pdf-reader.html';
+const PAGE_URL =
+  Platform.OS === 'ios'
+    ? encodeURI(`file://${MainBundlePath}/${PAGE_NAME}`)
+    : `file:///android_asset/${PAGE_NAME}`;
+
+/** @type {(ReaderListener & {id: number, view: RefObject<WebView | null>})[]} */
+let readers = [];
+let lastId = 0;
+/** @type {Emitter<void>} */
+const changes = new Emitter();
+
+/** @param {typeof readers} next */
+function show(next) {
+  readers = next;
+  changes.emit();
+}
+
+/** @type {PdfReader} */
+export const pdf = {
+  start(listener) {
+    /** @type {(typeof readers)[number]} */
+    const reader = {...listener, id: ++lastId, view: createRef()};
+    show([...readers, reader]);
+    return {
+      send: message => reader.view.current?.postMessage(message),
+      stop: () => show(readers.filter(other => other !== reader)),
+    };
+  },
+};
+
+/** Holds an unseen WebView for as long as a PDF is being read. Mount it once, anywhere. */
+export function PdfReaderHost() {
+  return useSyncExternalStore(changes.subscribe, () => readers).map(({id, view, onMessage, onCrash}) => (
+    <View key={id} style={styles.unseen} aria-hidden>
+      <WebView
+        ref={view}
+        source={{uri: PAGE_URL}}
+        // A URL that fails the whitelist would be handed to the system's browser, so refuse it below instead.
+        originWhitelist={['*']}
+        onShouldStartLoadWithRequest={({url}) => url.startsWith('file:') && url.endsWith(`/${PAGE_NAME}`)}
+        onMessage={event => onMessage(event.nativeEvent.data)}
+        onError={onCrash}
+        onContentProcessDidTerminate={onCrash}
+        onRenderProcessGone={onCrash}
+      />
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({
+  // iOS suspends a WebView that has no size.
+  unseen: {position: 'absolute', width: 1, height: 1, opacity: 0, overflow: 'hidden', pointerEvents: 'none'},
+});

@@ -1,0 +1,39 @@
+/** @type {import('./port.js').PdfReader} */
+export const pdf = {
+  start({onMessage, onCrash}) {
+    const running = new AbortController();
+    const {signal} = running;
+    const frame = document.createElement('iframe');
+    // Without allow-same-origin, the page cannot reach the app's storage or its key.
+    frame.sandbox.add('allow-scripts');
+    frame.hidden = true;
+
+    async function load() {
+      // Fetched here, because a service worker does not see a sandboxed frame's own navigation.
+      const response = await fetch('pdf-reader.html', {signal});
+      if (!response.ok) {
+        throw new Error(`pdf-reader.html: ${response.status}`);
+      }
+      frame.srcdoc = await response.text();
+      signal.throwIfAborted();
+      document.body.append(frame);
+    }
+
+    window.addEventListener(
+      'message',
+      event => event.source === frame.contentWindow && onMessage(event.data),
+      {signal},
+    );
+    load().catch(() => signal.aborted || onCrash());
+    return {
+      send: message => frame.contentWindow?.postMessage(message, '*'),
+      stop() {
+        running.abort();
+        frame.remove();
+      },
+    };
+  },
+};
+
+/** The frame needs no place among the app's views. */
+export const PdfReaderHost = () => null;

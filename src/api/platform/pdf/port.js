@@ -1,0 +1,18 @@
+/**
+ * @typedef {object} ReaderListener
+ * @property {(message: string) => void} onMessage
+ * @property {() => void} onCrash The page did not load, or its process ended.
+ */
+
+/**
+ * @typedef {object} RunningReader
+ * @property {(message: string) => void} send Only once the reader has sent its first message.
+ * @property {() => void} stop Ends the reader, however busy it is, and frees its memory.
+ */
+
+/**
+ * Starts `pdf-reader.html`, away from the app's thread, storage and network. Each reader reads one file.
+ * @typedef {{start: (listener: ReaderListener) => RunningReader}} PdfReader
+ */
+
+export {};

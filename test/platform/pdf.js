@@ -1,0 +1,41 @@
+/** @import {PdfReader} from '../../src/api/platform/pdf/port.js' */
+import {readFile} from 'node:fs/promises';
+import {Worker} from 'node:worker_threads';
+import {buildPdfReader} from '../../tools/pdf-reader/index.js';
+
+// As much of a browser's worker scope as the reader uses.
+const WORKER_SCOPE = `
+  const {parentPort} = require('node:worker_threads');
+  globalThis.self = globalThis;
+  self.postMessage = message => parentPort.postMessage(message);
+  parentPort.on('message', data => self.onmessage({data}));
+`;
+
+/** @type {Promise<string> | undefined} */
+let workerSource;
+
+async function loadWorkerSource() {
+  const page = await readFile(await buildPdfReader(), 'utf8');
+  return JSON.parse(page.match(/id="worker">([^<]*)/)?.[1] ?? '');
+}
+
+/**
+ * Runs the built page's own worker script on a Node thread.
+ * @returns {PdfReader}
+ */
+export function createNodePdf() {
+  return {
+    start({onMessage, onCrash}) {
+      workerSource ??= loadWorkerSource();
+      const started = workerSource.then(source =>
+        new Worker(WORKER_SCOPE + source, {eval: true, execArgv: []})
+          .on('message', onMessage)
+          .on('error', onCrash),
+      );
+      return {
+        send: message => void started.then(worker => worker.postMessage(message)),
+        stop: () => void started.then(worker => worker.terminate()),
+      };
+    },
+  };
+}

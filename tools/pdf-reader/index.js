@@ -1,0 +1,66 @@
+/** Builds the reader: one page that holds pdf.js, its character maps and the clean-up, and can reach nothing else. */
+import {createHash, randomUUID} from 'node:crypto';
+import {existsSync, globSync, mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync} from 'node:fs';
+import path from 'node:path';
+import {patchGlyphs} from './glyphPatch.js';
+
+const ROOT = path.join(import.meta.dirname, '../..');
+const PDFJS = path.join(ROOT, 'node_modules/pdfjs-dist');
+const OUTPUT = path.join(ROOT, '.cache/assets/pdf-reader.html');
+const INPUTS = [
+  'src/api/pdf/{page,clean}/*.js',
+  'src/api/core/{errors,limits}.js',
+  'tools/pdf-reader/*.js',
+  'node_modules/pdfjs-dist/package.json',
+];
+
+/** @returns {Promise<string>} The page's path. */
+export async function buildPdfReader() {
+  const inputs = globSync(INPUTS, {cwd: ROOT}).sort();
+  const stamp = `<!-- ${sha256(inputs.map(file => readFileSync(path.join(ROOT, file), 'utf8')).join())} -->`;
+  if (existsSync(OUTPUT) && readFileSync(OUTPUT).includes(stamp)) {
+    return OUTPUT;
+  }
+  console.error('Building the PDF reader…');
+  const script = await bundle('relay.js');
+  const worker = `const BUNDLED_CMAPS = ${JSON.stringify(readCMaps())};\n${await bundle('worker.js')}`;
+  const draft = path.join(ROOT, `.cache/pdf-reader-${randomUUID()}.tmp`);
+  mkdirSync(path.dirname(OUTPUT), {recursive: true});
+  writeFileSync(draft, page({stamp, script, worker}));
+  renameSync(draft, OUTPUT);
+  return OUTPUT;
+}
+
+/** @param {string} text */
+const sha256 = text => createHash('sha256').update(text).digest('base64');
+
+/** @param {{stamp: string, script: string, worker: string}} parts */
+const page = ({stamp, script, worker}) => `<!doctype html>
+${stamp}
+<meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; script-src 'sha256-${sha256(script)}'; worker-src blob:; base-uri 'none'; form-action 'none'">
+<title>PDF reader</title>
+<script type="application/json" id="worker">${JSON.stringify(worker).replaceAll('<', '\\u003c')}</script>
+<script>${script}</script>
+`;
+
+function readCMaps() {
+  const folder = path.join(PDFJS, 'cmaps');
+  const names = readdirSync(folder).filter(name => name.endsWith('.bcmap'));
+  return Object.fromEntries(names.map(name => [name, readFileSync(path.join(folder, name), 'base64')]));
+}
+
+/** @param {string} entry */
+async function bundle(entry) {
+  const {build} = await import('rolldown');
+  const {output} = await build({
+    input: path.join(ROOT, 'src/api/pdf/page', entry),
+    platform: 'browser',
+    // With no `process`, pdf.js takes its browser paths under Node too.
+    transform: {define: {process: 'undefined', 'import.meta.url': '""'}},
+    plugins: [{name: 'glyph-patch', transform: {filter: {id: /pdf\.worker\.mjs$/}, handler: patchGlyphs}}],
+    write: false,
+    output: {format: 'iife', minify: true},
+  });
+  return output[0].code;
+}
