@@ -1,0 +1,86 @@
+/** @import {AudioStatus} from 'expo-audio' */
+/** @import {AudioEngine, AudioEvent} from './port.js' */
+import {createAudioPlayer, setAudioModeAsync} from 'expo-audio';
+import {Emitter} from '../../core/emitter.js';
+import {SKIP_SECONDS} from '../../core/playback.js';
+import {absolutePath} from '../files/dataFolder.js';
+
+// iOS reports that it has stopped a moment before it reports why.
+const END_MARGIN_SEC = 0.05;
+
+const LOCK_SCREEN_SKIPS = {
+  showSeekBackward: true,
+  showSeekForward: true,
+  seekBackwardIntervalSeconds: SKIP_SECONDS,
+  seekForwardIntervalSeconds: SKIP_SECONDS,
+};
+
+/** @type {Emitter<AudioEvent>} */
+const events = new Emitter();
+// The session outlives each file, or other apps' audio would come back between two lines.
+const player = createAudioPlayer(null, {updateInterval: 200, keepAudioSessionActive: true});
+
+/**
+ * An event may be older than the last command, so the status is read afresh.
+ * @param {Partial<AudioStatus>} [event]
+ */
+function report({error, didJustFinish} = {}) {
+  const {currentTime, duration, playing, isLoaded, isBuffering} = player.currentStatus;
+  const atEnd = currentTime > duration - END_MARGIN_SEC;
+  if (error) {
+    events.emit({type: 'failed'});
+  } else if (didJustFinish && atEnd) {
+    events.emit({type: 'ended'});
+  } else if (isLoaded && !isBuffering && !atEnd) {
+    events.emit({type: 'status', positionSec: currentTime, playing});
+  }
+}
+
+/** @returns {Promise<void>} */
+const untilLoaded = () =>
+  new Promise((resolve, reject) => {
+    const subscription = player.addListener('playbackStatusUpdate', ({error}) => {
+      if (error || player.isLoaded) {
+        subscription.remove();
+        error ? reject(new Error(error)) : resolve();
+      }
+    });
+  });
+
+player.addListener('playbackStatusUpdate', report);
+
+/** @type {AudioEngine} */
+export const audio = {
+  async load(path) {
+    // Without this, both systems would start the new file by themselves.
+    player.pause();
+    await setAudioModeAsync({
+      playsInSilentMode: true,
+      shouldPlayInBackground: true,
+      interruptionMode: 'doNotMixPersistent',
+    });
+    player.replace({uri: `file://${encodeURI(absolutePath(path))}`});
+    await untilLoaded();
+  },
+  unload() {
+    player.pause();
+    player.replace(null);
+  },
+  play() {
+    player.play();
+    // During a call Android declines without an event.
+    report();
+  },
+  pause: () => player.pause(),
+  // With no tolerance given, iOS lands wherever is convenient.
+  seek: positionSec => player.seekTo(positionSec, 0, 0),
+  setRate: rate => player.setPlaybackRate(rate),
+  showOnLockScreen(title) {
+    if (title === null) {
+      player.clearLockScreenControls();
+    } else {
+      player.setActiveForLockScreen(true, {title}, LOCK_SCREEN_SKIPS);
+    }
+  },
+  subscribe: events.subscribe,
+};

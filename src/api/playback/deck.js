@@ -1,0 +1,116 @@
+/** @import {AudioEngine} from '../platform/audio/port.js' */
+/** @import {Clip} from './locate.js' */
+import {Emitter} from '../core/emitter.js';
+
+/**
+ * In the episode's time, not the file's.
+ * @typedef {{type: 'moved', positionSec: number, playing: boolean}
+ *   | {type: 'ended' | 'failed', clip: Clip}} DeckEvent
+ */
+
+/**
+ * Drives the engine towards the latest thing asked of it. Loads and seeks run one at a time, overtaken ones
+ * are skipped, and what the engine says meanwhile is about the past, so it is ignored.
+ * @param {AudioEngine} audio
+ */
+export function createDeck(audio) {
+  /** @type {Emitter<DeckEvent>} */
+  const events = new Emitter();
+  /** @type {Clip | null} */
+  let loaded = null;
+  let playing = false;
+  let rate = 1;
+  let cuesInFlight = 0;
+  let queue = Promise.resolve();
+
+  const isSettled = () => loaded !== null && cuesInFlight === 0;
+
+  function unload() {
+    loaded = null;
+    audio.unload();
+  }
+
+  /**
+   * @param {Clip} clip
+   * @param {number} positionSec
+   */
+  async function moveTo(clip, positionSec) {
+    if (clip.path !== loaded?.path) {
+      await audio.load(clip.path);
+      audio.setRate(rate);
+    }
+    loaded = clip;
+    await audio.seek(Math.max(0, positionSec - clip.startSec));
+  }
+
+  /**
+   * @param {Clip | null} clip
+   * @param {number} positionSec
+   */
+  async function runCue(clip, positionSec) {
+    if (cuesInFlight === 1) {
+      await (clip ? moveTo(clip, positionSec).catch(unload) : unload());
+    }
+    cuesInFlight -= 1;
+    if (clip && cuesInFlight === 0 && !loaded) {
+      events.emit({type: 'failed', clip});
+    } else if (isSettled() && playing) {
+      audio.play();
+    }
+  }
+
+  audio.subscribe(event => {
+    const clip = isSettled() && loaded;
+    if (clip && event.type === 'status') {
+      if (event.playing && !playing) {
+        // After a call, iOS resumes at normal speed.
+        audio.setRate(rate);
+      }
+      playing = event.playing;
+      events.emit({type: 'moved', positionSec: clip.startSec + event.positionSec, playing});
+    } else if (clip && event.type === 'ended') {
+      events.emit({type: 'ended', clip});
+    } else if (clip && event.type === 'failed') {
+      unload();
+      events.emit({type: 'failed', clip});
+    }
+  });
+
+  return {
+    subscribe: events.subscribe,
+
+    /**
+     * @param {Clip | null} clip Null empties the deck.
+     * @param {number} [positionSec]
+     */
+    cue(clip, positionSec = 0) {
+      cuesInFlight += 1;
+      queue = queue.then(() => runCue(clip, positionSec));
+    },
+
+    /** Resolves when the engine has caught up with every cue. */
+    async settled() {
+      while (cuesInFlight > 0) {
+        await queue;
+      }
+    },
+
+    /** @param {boolean} wanted */
+    setPlaying(wanted) {
+      playing = wanted;
+      if (!wanted) {
+        audio.pause();
+      } else if (isSettled()) {
+        audio.play();
+      }
+    },
+
+    /** @param {number} wanted */
+    setRate(wanted) {
+      rate = wanted;
+      audio.setRate(rate);
+    },
+  };
+}
+
+/** @typedef {ReturnType<typeof createDeck>} Deck */

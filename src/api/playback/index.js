@@ -1,0 +1,175 @@
+/** @import {Clock} from '../core/playback.js' */
+/** @import {LineKey, Script} from '../core/types.js' */
+/** @import {Library, LibraryEvent} from '../library/index.js' */
+/** @import {Platform} from '../platform/port.js' */
+/** @import {Bookmark} from './bookmark.js' */
+/** @import {Opening} from './readEpisode.js' */
+import {Emitter} from '../core/emitter.js';
+import {SKIP_SECONDS} from '../core/playback.js';
+import {createBookmark} from './bookmark.js';
+import {createDeck} from './deck.js';
+import {readEpisode} from './readEpisode.js';
+import {Session} from './session.js';
+
+/**
+ * @typedef {{type: 'opened', episodeId: string}
+ *   | {type: 'scriptChanged', script: Script}
+ *   | {type: 'clockChanged', clock: Clock}
+ *   | {type: 'closed'}} PlaybackEvent
+ */
+
+/**
+ * The open episode. It has a session and a bookmark once it has been read.
+ * @typedef {{id: string, read: Promise<void>, session?: Session, bookmark?: Bookmark}} Slot
+ */
+
+/**
+ * Plays one episode at a time, finished or still being made.
+ * @param {Pick<Platform, 'audio' | 'device' | 'files'>} platform
+ * @param {Library} library
+ */
+export function createPlayback({audio, device, files}, library) {
+  /** @type {Emitter<PlaybackEvent>} */
+  const events = new Emitter();
+  const deck = createDeck(audio);
+  /** @type {Slot | null} */
+  let current = null;
+
+  const savePosition = () => current?.session && current.bookmark?.save(current.session.clock);
+  const play = () => current?.read.then(() => current?.session?.play());
+  const pause = () => current?.session?.pause();
+
+  /** @param {number} positionSec */
+  function seek(positionSec) {
+    current?.session?.seek(positionSec);
+    savePosition();
+  }
+
+  /** @param {number} seconds */
+  const skip = seconds => seek((current?.session?.clock.positionSec ?? 0) + seconds);
+
+  /** @param {string} [id] Leaves any other episode playing. */
+  async function close(id) {
+    if (current && (id ?? current.id) === current.id) {
+      const saved = savePosition();
+      current = null;
+      deck.setPlaying(false);
+      deck.cue(null);
+      audio.showOnLockScreen(null);
+      events.emit({type: 'closed'});
+      await saved;
+    }
+    await deck.settled();
+  }
+
+  /**
+   * @param {Slot} slot
+   * @param {Opening} opening
+   */
+  function begin(slot, {episode, script, audioMissing, rate}) {
+    if (!episode || episode.status === 'cancelled') {
+      close();
+      return;
+    }
+    const bookmark = createBookmark(library.episodes, episode);
+    slot.bookmark = bookmark;
+    slot.session = new Session(deck, episode, script.segments, clock => {
+      bookmark.follow(clock);
+      events.emit({type: 'clockChanged', clock});
+    });
+    deck.setRate(rate);
+    audio.showOnLockScreen(episode.title);
+    slot.session.seek(episode.lastPositionSec);
+    if (audioMissing) {
+      slot.session.fail('audio-missing');
+    }
+    events.emit({type: 'scriptChanged', script});
+  }
+
+  /** @param {string} id */
+  function start(id) {
+    close();
+    /** @type {Slot} */
+    const slot = {id, read: readEpisode(library, id, opening => slot === current && begin(slot, opening))};
+    slot.read.catch(() => slot === current && close());
+    current = slot;
+    events.emit({type: 'opened', episodeId: id});
+    return slot;
+  }
+
+  /** @param {LibraryEvent} event */
+  function libraryChanged(event) {
+    const session = current?.session;
+    if (session && event.type === 'scriptChanged' && event.episodeId === current?.id) {
+      events.emit({type: 'scriptChanged', script: event.script});
+      session.scriptChanged(event.script.segments);
+    } else if (session && event.type === 'episodeChanged' && event.episode.id === current?.id) {
+      if (event.episode.title !== session.episode.title) {
+        audio.showOnLockScreen(event.episode.title);
+      }
+      event.episode.status === 'cancelled' ? close() : session.episodeChanged(event.episode);
+    }
+  }
+
+  const remote = {play, pause, back: () => skip(-SKIP_SECONDS), forward: () => skip(SKIP_SECONDS)};
+  audio.subscribe(event => event.type === 'remote' && remote[event.command]());
+  device.onForegroundChange(inForeground => inForeground || savePosition());
+  library.subscribe(libraryChanged);
+  deck.subscribe(async event => {
+    const session = current?.session;
+    if (event.type !== 'failed') {
+      session?.deckChanged(event);
+      return;
+    }
+    const isMissing = (await files.size(event.clip.path).catch(() => 0)) === null;
+    if (session === current?.session) {
+      session?.fail(isMissing ? 'audio-missing' : 'playback-failed');
+    }
+  });
+
+  return {
+    subscribe: events.subscribe,
+    play,
+    pause,
+    seek,
+    skip,
+    close,
+    setRate: deck.setRate,
+
+    /**
+     * Opens an episode where it was left. One that is open already carries on.
+     * @param {string} id
+     * @param {{line?: LineKey, autoplay?: boolean}} [options]
+     */
+    async open(id, {line, autoplay} = {}) {
+      const opened = current?.id === id ? current : start(id);
+      await opened.read;
+      if (opened !== current) {
+        return;
+      }
+      const segment = opened.session?.segments.find(s => s.chapter === line?.chapter && s.line === line.line);
+      if (segment && segment.startSec !== null) {
+        seek(segment.startSec);
+      }
+      if (autoplay) {
+        opened.session?.play();
+      }
+      await deck.settled();
+    },
+
+    /**
+     * Resolves once a ready episode's part files are no longer loaded.
+     * @param {string} id
+     */
+    async whenOffParts(id) {
+      while (current?.id === id && current.session?.isOnPart) {
+        await new Promise(resolve => {
+          const unsubscribe = events.subscribe(() => resolve(unsubscribe()));
+        });
+      }
+      await deck.settled();
+    },
+  };
+}
+
+/** @typedef {ReturnType<typeof createPlayback>} Playback */
