@@ -1,0 +1,23 @@
+const JAPANESE = '\\u3000-\\u30ff\\u3400-\\u9fff\\uff00-\\uffef';
+const WORD_CHAR = `[^\\s"{}[\\]:,\\\\${JAPANESE}]`;
+
+// A Japanese character, a word with its space and comma, or a run of JSON punctuation.
+const PIECE = new RegExp(`([${JAPANESE}])|(\\s*${WORD_CHAR}+(?:[,:](?= ))?)|[\\s"{}[\\]:,\\\\]+`, 'gu');
+
+const WORDS_PER_TOKEN = 0.75;
+const JAPANESE_CHARS_PER_TOKEN = 1.25;
+
+export const AUDIO_TOKENS_PER_SEC = 20;
+
+/**
+ * Cuts text into the pieces that it is streamed in, each with what it counts for.
+ * @param {string} text
+ */
+export const tokenPieces = text =>
+  [...text.matchAll(PIECE)].map(([piece, japanese, word]) => ({
+    piece,
+    tokens: japanese ? 1 / JAPANESE_CHARS_PER_TOKEN : word ? 1 / WORDS_PER_TOKEN : 1,
+  }));
+
+/** @param {string} text */
+export const countTokens = text => Math.round(tokenPieces(text).reduce((sum, {tokens}) => sum + tokens, 0));
