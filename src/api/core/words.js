@@ -1,0 +1,79 @@
+/** Dictionary entries and saved words. */
+
+/** @import {Language, LineKey} from './types.js' */
+
+/**
+ * @typedef {'noun' | 'properNoun' | 'pronoun' | 'number' | 'counter' | 'verb' | 'godanVerb' | 'ichidanVerb'
+ *   | 'irregularVerb' | 'suruVerb' | 'transitive' | 'intransitive' | 'auxiliary' | 'adjective' | 'iAdjective'
+ *   | 'naAdjective' | 'adverb' | 'determiner' | 'preposition' | 'particle' | 'conjunction' | 'interjection'
+ *   | 'prefix' | 'suffix' | 'expression'} PartOfSpeech
+ */
+
+/**
+ * One step from a headword towards the form in the text.
+ * @typedef {'plural' | 'possessive' | 'contraction' | 'thirdPerson' | 'present' | 'past' | 'pastParticiple'
+ *   | 'ingForm' | 'comparative' | 'superlative' | 'adverbial' | 'nounForm' | 'negative' | 'polite' | 'teForm'
+ *   | 'stem' | 'progressive' | 'passive' | 'potential' | 'passiveOrPotential' | 'causative' | 'volitional'
+ *   | 'imperative' | 'conditional' | 'desire' | 'simultaneous' | 'listing' | 'appearance' | 'excess'
+ *   | 'completion' | 'preparation' | 'attempt' | 'coming' | 'going' | 'obligation' | 'attributive'} Inflection
+ */
+
+/** @typedef {{partsOfSpeech: PartOfSpeech[], glosses: string[]}} Sense */
+
+/**
+ * @typedef {object} Entry
+ * @property {Language} language Of the headword. The glosses are in the other one.
+ * @property {string} headword
+ * @property {string[]} spellings With kanji. Empty in English.
+ * @property {string[]} readings In kana, the headword's own first. Empty in English.
+ * @property {Sense[]} senses The likeliest first.
+ */
+
+/** @typedef {{start: number, end: number}} Span UTF-16 offsets, without the end. */
+
+/** @typedef {Span & {entry: Entry, inflections: Inflection[]}} Match An entry, and where a text uses it. */
+
+/**
+ * @typedef {object} Lookup
+ * @property {Span} word What was tapped, whether or not it has an entry.
+ * @property {Match[]} matches The likeliest first.
+ */
+
+/**
+ * A copy of an entry and its sentence, so that a rebuilt dictionary or script changes nothing in it.
+ * @typedef {object} WordInSentence
+ * @property {string} episodeId
+ * @property {Language} language
+ * @property {string} headword
+ * @property {string} reading Empty in English.
+ * @property {Sense[]} senses
+ * @property {string} sentence
+ * @property {number} wordStart
+ * @property {number} wordEnd
+ */
+
+/** @typedef {WordInSentence & LineKey & {id: string, savedAt: string}} SavedWord */
+/** @typedef {Pick<SavedWord, 'id' | 'headword' | 'reading'>} SavedKey Enough to tell that an entry is saved. */
+
+/**
+ * The language of a headword's glosses.
+ * @param {Language} language
+ * @returns {Language}
+ */
+export const glossLanguage = language => (language === 'ja' ? 'en' : 'ja');
+
+/**
+ * @param {string[]} glosses
+ * @param {Language} language Of their headword.
+ */
+export const joinGlosses = (glosses, language) => glosses.join(language === 'ja' ? '; ' : '、');
+
+/**
+ * A saved sentence in three parts: before the word, the word, and after it.
+ * @param {WordInSentence} word
+ */
+export const splitAtWord = ({sentence, wordStart, wordEnd}) => [
+  sentence.slice(0, wordStart),
+  sentence.slice(wordStart, wordEnd),
+  sentence.slice(wordEnd),
+];

@@ -1,0 +1,110 @@
+/** @import {Lookup, Match} from '../../core/words.js' */
+/** @import {FoldedText} from '../fold.js' */
+/** @import {EnglishForm, Store, StoredEntry} from '../store.js' */
+/** @import {Phrase} from './phrases.js' */
+/** @import {Token} from './tokens.js' */
+import {bestPerEntry} from '../ranking.js';
+import {contextCost} from './context.js';
+import {phrasesAround} from './phrases.js';
+import {tokenize} from './tokens.js';
+
+/** @typedef {{form: EnglishForm, phrase: Phrase, cost: number}} Candidate */
+
+const OBJECT_PRONOUN = /^(it|them|me|him|her|us|you|this|that|these|those|things|everything)$/;
+
+/**
+ * @param {Store} store
+ * @param {FoldedText} folded
+ * @param {number} tap
+ * @returns {Promise<Lookup>} With offsets in the folded text.
+ */
+export async function lookUpEnglish(store, folded, tap) {
+  const tokens = tokenize(folded.text);
+  const tapped = tokens.findIndex(({start, end}, i) => {
+    const hyphen = tokens[i + 1]?.gap === 'hyphen' ? 1 : 0;
+    return start <= tap && tap < end + hyphen;
+  });
+  if (tapped === -1) {
+    return {word: {start: tap, end: tap + 1}, matches: []};
+  }
+  const phrases = phrasesAround(tokens, tapped);
+  const forms = await store.englishForms(phrases.map(({key}) => key));
+  const candidates = phrases.flatMap(phrase =>
+    forms
+      .filter(form => form.key === phrase.key && (phrase.shape !== 'split' || form.partOfSpeech === 'verb'))
+      .map(form => ({
+        form,
+        phrase,
+        cost:
+          form.cost +
+          contextCost(form, tokens, phrase) +
+          shapeCost(phrase, tokens) +
+          capitalCost(form, tokens[phrase.first], folded),
+      })),
+  );
+  const ranked = bestPerEntry(candidates);
+  const entries = await store.entries(ranked.map(({form}) => form.entryId));
+  return {
+    word: tokens[tapped],
+    matches: ranked.map((candidate, rank) => toMatch(entries[rank], candidate, tokens)),
+  };
+}
+
+/**
+ * @param {Phrase} phrase
+ * @param {Token[]} tokens
+ */
+function shapeCost({shape, first, last}, tokens) {
+  if (shape === 'hyphenated') {
+    return -200;
+  }
+  if (shape !== 'split') {
+    return 0;
+  }
+  // In "put the cup on the table", the particle is really a preposition.
+  const aroundPronoun = last - first === 2 && OBJECT_PRONOUN.test(tokens[first + 1].text);
+  const endsClause = tokens[last + 1]?.gap !== 'space';
+  const mayBePreposition = /^(on|in|over|through|around)$/.test(tokens[last].text) && !endsClause;
+  return (aroundPronoun || endsClause) && !mayBePreposition ? 0 : 300;
+}
+
+/**
+ * Tells "March" from "march".
+ * @param {EnglishForm} form
+ * @param {Token} token
+ * @param {FoldedText} folded
+ */
+function capitalCost({partOfSpeech}, token, folded) {
+  if (partOfSpeech !== 'properNoun') {
+    return 0;
+  }
+  const {start, end} = folded.originOf(token);
+  const written = folded.original.slice(start, end);
+  if (written === written.toLowerCase()) {
+    return 80;
+  }
+  return token.startsSentence ? 10 : -40;
+}
+
+/**
+ * @param {StoredEntry} stored
+ * @param {Candidate} candidate
+ * @param {Token[]} tokens
+ * @returns {Match}
+ */
+function toMatch({variants: [[headword]], senses}, {form, phrase}, tokens) {
+  const {text, clitic, end} = tokens[phrase.last];
+  const used = senses.filter(({partsOfSpeech}) => partsOfSpeech.includes(form.partOfSpeech));
+  return {
+    start: tokens[phrase.first].start,
+    end,
+    entry: {
+      language: 'en',
+      headword,
+      spellings: [],
+      readings: [],
+      senses: [...new Set([...used, ...senses])],
+    },
+    inflections: [form.inflection, form.key.endsWith(text) ? null : clitic].flatMap(step => step || []),
+  };
+}

@@ -1,0 +1,50 @@
+/** @import {Span} from '../core/words.js' */
+
+// A character with whatever combines with it. The half-width voicing marks are letters to Unicode.
+const CLUSTER = /[^][\p{M}ﾞﾟ]*/gu;
+const INVISIBLE = /[\p{Cf}\ufe00-\ufe0f\u{e0100}-\u{e01ef}]/gu;
+const LATIN_ACCENT = /[\u0300-\u036f]/g;
+
+/**
+ * The one spelling under which a text is stored and looked up: no case, width, accents or curly quotes.
+ * @param {string} text
+ */
+export const fold = text =>
+  text
+    .replace(/[‘’ʼ´]/g, "'")
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(INVISIBLE, '')
+    .replace(LATIN_ACCENT, '')
+    .replace(/\u2010/g, '-')
+    .normalize('NFC');
+
+/** A folded text that remembers where each of its characters came from. */
+export class FoldedText {
+  text = '';
+  /** @type {Span[]} */
+  #origins = [];
+
+  /** @param {string} original */
+  constructor(original) {
+    this.original = original;
+    for (const {0: cluster, index: start} of original.matchAll(CLUSTER)) {
+      this.text += fold(cluster);
+      while (this.#origins.length < this.text.length) {
+        this.#origins.push({start, end: start + cluster.length});
+      }
+    }
+  }
+
+  /**
+   * @param {number} offset In the original.
+   * @returns {number} -1 past the end.
+   */
+  offsetOf = offset => this.#origins.findIndex(({end}) => end > offset);
+
+  /**
+   * @param {Span} span In the folded text.
+   * @returns {Span}
+   */
+  originOf = ({start, end}) => ({start: this.#origins[start].start, end: this.#origins[end - 1].end});
+}

@@ -1,0 +1,52 @@
+/** @import {Language} from '../core/types.js' */
+/** @import {Lookup} from '../core/words.js' */
+/** @import {Platform} from '../platform/port.js' */
+/** @import {Store} from './store.js' */
+import {AppError} from '../core/errors.js';
+import {lookUpEnglish} from './english/index.js';
+import {FoldedText} from './fold.js';
+import {JAPANESE_LETTER} from './japanese/script.js';
+import {lookUpJapanese} from './japanese/index.js';
+import {createStore} from './store.js';
+
+/** @param {Pick<Platform, 'dictionary'>} platform */
+export function createDictionary({dictionary: file}) {
+  /** @type {Promise<Store> | null} */
+  let opening = null;
+
+  const open = () =>
+    (opening ??= file.open().then(createStore, () => {
+      opening = null;
+      throw new AppError('dictionary-unavailable');
+    }));
+
+  return {
+    /** Gets the dictionary ready ahead of the first tap. */
+    prepare: async () => void (await open()),
+
+    /**
+     * The word at a UTF-16 offset. A text may quote a term in the other language, so its script counts too.
+     * @param {Language} language
+     * @param {string} text
+     * @param {number} offset
+     * @returns {Promise<Lookup>}
+     */
+    async lookUp(language, text, offset) {
+      const store = await open();
+      const folded = new FoldedText(text);
+      const tap = folded.offsetOf(offset);
+      if (tap === -1) {
+        return {word: {start: text.length, end: text.length}, matches: []};
+      }
+      const isJapanese = JAPANESE_LETTER.test(folded.text.slice(tap, tap + 2));
+      let found = language === 'ja' || isJapanese ? await lookUpJapanese(store, folded, tap) : null;
+      if (!found || (found.matches.length === 0 && !isJapanese)) {
+        found = await lookUpEnglish(store, folded, tap);
+      }
+      return {
+        word: folded.originOf(found.word),
+        matches: found.matches.map(match => ({...match, ...folded.originOf(match)})),
+      };
+    },
+  };
+}

@@ -1,0 +1,94 @@
+/** @import {Inflection, Span} from '../../core/words.js' */
+/** @import {JapaneseForm, Store} from '../store.js' */
+/** @import {Role} from './links.js' */
+import {endingsAt, isParadigm} from './conjugation.js';
+import {JAPANESE_LETTER} from './script.js';
+
+/**
+ * A stretch of the text that could be a word. `form` is null when the dictionary does not know it.
+ * @typedef {Span & {startsAs: Role, endsAs: Role, cost: number, form: JapaneseForm | null, inflections: Inflection[]}} Word
+ */
+
+export const MAX_KEY_LENGTH = 16;
+
+/** Runs that are one word even with no entry. @type {[RegExp, Role, cost: number][]} */
+const RUNS = [
+  [/\d+(?:[.,]\d+)*/g, 'number', 90],
+  [/[〇一二三四五六七八九十百千万億兆]{2,}/g, 'number', 120],
+  [/[a-z]+/g, 'noun', 200],
+  [/[ァ-ヺ][ァ-ヺー]+/g, 'noun', 270],
+];
+const UNKNOWN_LETTER_COST = 300;
+const CLOSING_MARK = /[\p{Pe}\p{Pf}"%]/u;
+
+/**
+ * Everything in a text that could be a word, overlaps included.
+ * @param {Store} store
+ * @param {string} text
+ * @returns {Promise<Word[]>}
+ */
+export async function possibleWords(store, text) {
+  /** @type {Map<string, number[]>} */
+  const startsOf = new Map();
+  for (let start = 0; start < text.length; start++) {
+    // The stems of する and くる are empty.
+    for (let end = start; end <= Math.min(start + MAX_KEY_LENGTH, text.length); end++) {
+      const key = text.slice(start, end);
+      startsOf.set(key, [...(startsOf.get(key) ?? []), start]);
+    }
+  }
+  const forms = await store.japaneseForms([...startsOf.keys()]);
+  const known = forms.flatMap(form =>
+    (startsOf.get(form.key) ?? []).flatMap(at => wordsFrom(form, text, at)),
+  );
+  return [...known.filter(word => !splitsLatinOrNumber(text, word)), ...unknownWords(text)];
+}
+
+/**
+ * @param {JapaneseForm} form
+ * @param {string} text
+ * @param {number} start
+ * @returns {Word[]}
+ */
+function wordsFrom(form, text, start) {
+  const {key, kind} = form;
+  const verbRole = kind === 'suru' && key === '' ? 'doing' : 'verb';
+  return endingsAt(text, start + key.length, kind)
+    .filter(({end}) => end > start)
+    .map(({end, role, inflections, cost}) => ({
+      start,
+      end,
+      startsAs: isParadigm(kind) ? verbRole : kind,
+      endsAs: role,
+      cost: form.cost + cost,
+      form,
+      inflections,
+    }));
+}
+
+/**
+ * @param {string} text
+ * @param {Span} span
+ */
+const splitsLatinOrNumber = (text, {start, end}) =>
+  [start, end].some(edge => edge > 0 && /[a-z]{2}|\d{2}/.test(text.slice(edge - 1, edge + 1)));
+
+/**
+ * With these there is always a path through the text.
+ * @param {string} text
+ */
+function unknownWords(text) {
+  /** @type {(found: RegExpExecArray, role: Role, cost: number) => Word} */
+  const unknown = ({0: {length}, index: start}, role, cost) => {
+    return {start, end: start + length, startsAs: role, endsAs: role, cost, form: null, inflections: []};
+  };
+  const runs = RUNS.flatMap(([run, role, cost]) =>
+    [...text.matchAll(run)].map(at => unknown(at, role, cost)),
+  );
+  const characters = [...text.matchAll(/[^a-z\d]/gu)].map(at =>
+    JAPANESE_LETTER.test(at[0])
+      ? unknown(at, 'noun', UNKNOWN_LETTER_COST)
+      : unknown(at, CLOSING_MARK.test(at[0]) ? 'closingMark' : 'pause', 0),
+  );
+  return [...runs, ...characters];
+}

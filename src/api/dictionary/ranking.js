@@ -1,0 +1,18 @@
+/** The entry shown, and those offered beside it. */
+const MAX_MATCHES = 4;
+
+/**
+ * Cheapest first, and each entry once.
+ * @template {{cost: number, form: {entryId: number}}} Candidate
+ * @param {Candidate[]} candidates
+ */
+export function bestPerEntry(candidates) {
+  /** @type {Map<number, Candidate>} */
+  const best = new Map();
+  for (const candidate of [...candidates].sort((a, b) => a.cost - b.cost)) {
+    if (!best.has(candidate.form.entryId)) {
+      best.set(candidate.form.entryId, candidate);
+    }
+  }
+  return [...best.values()].slice(0, MAX_MATCHES);
+}

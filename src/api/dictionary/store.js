@@ -1,0 +1,82 @@
+/** @import {Inflection, PartOfSpeech, Sense} from '../core/words.js' */
+/** @import {Sql} from '../platform/sqlite/port.js' */
+/** @import {Paradigm} from './japanese/conjugation.js' */
+/** @import {Role} from './japanese/links.js' */
+
+/**
+ * One way in which a Japanese entry appears in text.
+ * @typedef {object} JapaneseForm
+ * @property {string} key Folded: the whole word, or its stem if it conjugates.
+ * @property {number} entryId
+ * @property {Role | Paradigm} kind
+ * @property {number} variant Which of the entry's variants is written so.
+ * @property {number} sense The first sense of this kind.
+ * @property {number} cost Lower for a likelier word.
+ */
+
+/**
+ * @typedef {object} EnglishForm
+ * @property {string} key Folded, with one space between words.
+ * @property {number} entryId
+ * @property {PartOfSpeech} partOfSpeech
+ * @property {Inflection | ''} inflection Empty for the headword itself.
+ * @property {number} cost
+ */
+
+/** @typedef {[written: string, reading?: string]} Variant */
+/** @typedef {{id: number, variants: Variant[], senses: Sense[]}} StoredEntry */
+
+/** Each method is one query, however many words it is asked for. @param {Pick<Sql, 'query'>} sql */
+export function createStore(sql) {
+  /**
+   * @param {string} table
+   * @param {string} column
+   * @param {(string | number)[]} values
+   */
+  const selectIn = (table, column, values) =>
+    sql.query(`SELECT * FROM ${table} WHERE ${column} IN (SELECT value FROM json_each(?))`, [
+      JSON.stringify(values),
+    ]);
+
+  return {
+    /** @param {string[]} keys */
+    japaneseForms: keys => /** @type {Promise<JapaneseForm[]>} */ (selectIn('japaneseForms', 'key', keys)),
+
+    /** @param {string[]} keys */
+    englishForms: keys => /** @type {Promise<EnglishForm[]>} */ (selectIn('englishForms', 'key', keys)),
+
+    /**
+     * @param {number[]} ids
+     * @returns {Promise<StoredEntry[]>} In the order asked for.
+     */
+    async entries(ids) {
+      const rows = await selectIn('entries', 'id', ids);
+      return rows
+        .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
+        .map(({id, variants, senses}) => ({
+          id,
+          variants: JSON.parse(variants),
+          senses: unpackSenses(senses),
+        }));
+    },
+  };
+}
+
+/** @typedef {ReturnType<typeof createStore>} Store */
+
+/**
+ * A line for each sense: its parts of speech, then its glosses. JSON would add megabytes of punctuation.
+ * @param {Sense[]} senses
+ */
+export const packSenses = senses =>
+  senses.map(({partsOfSpeech, glosses}) => [partsOfSpeech.join(' '), ...glosses].join('\t')).join('\n');
+
+/**
+ * @param {string} packed
+ * @returns {Sense[]}
+ */
+const unpackSenses = packed =>
+  packed.split('\n').map(line => {
+    const [parts, ...glosses] = line.split('\t');
+    return {partsOfSpeech: /** @type {PartOfSpeech[]} */ (parts.split(' ').filter(Boolean)), glosses};
+  });

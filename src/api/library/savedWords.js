@@ -1,0 +1,58 @@
+/** @import {LineKey} from '../core/types.js' */
+/** @import {SavedKey, SavedWord, WordInSentence} from '../core/words.js' */
+/** @import {Platform} from '../platform/port.js' */
+/** @import {Library} from './index.js' */
+import {ANKI_FILE_NAME, toAnkiFile} from './anki.js';
+import {Table} from './table.js';
+
+/** @type {Table<SavedWord>} */
+const table = new Table('savedWords', {json: ['senses']});
+
+/**
+ * @param {Pick<Platform, 'device'>} platform
+ * @param {Library} library
+ */
+export function createSavedWords({device}, {sql, episodes}) {
+  return {
+    /** Newest first. */
+    list: async () => (await sql.query('SELECT * FROM savedWords ORDER BY rowid DESC')).map(table.read),
+
+    /** @param {string} episodeId */
+    keysFor: episodeId =>
+      /** @type {Promise<SavedKey[]>} */ (
+        sql.query('SELECT id, headword, reading FROM savedWords WHERE episodeId = ?', [episodeId])
+      ),
+
+    /**
+     * An episode keeps a word once, with the sentence in which it was first saved.
+     * @param {WordInSentence & LineKey} word
+     */
+    add: word =>
+      sql.batch([
+        table.insert(
+          {...word, id: device.newId(), savedAt: new Date().toISOString()},
+          'ON CONFLICT DO NOTHING',
+        ),
+      ]),
+
+    /** @param {string} id */
+    remove: id => sql.batch([['DELETE FROM savedWords WHERE id = ?', [id]]]),
+
+    /**
+     * @param {string} episodeId
+     * @returns {Promise<number>}
+     */
+    async countFor(episodeId) {
+      const [{count}] = await sql.query('SELECT count(*) AS count FROM savedWords WHERE episodeId = ?', [
+        episodeId,
+      ]);
+      return count;
+    },
+
+    /** @param {SavedWord[]} words */
+    async exportToAnki(words) {
+      const titles = new Map((await episodes.list()).map(({id, title}) => [id, title]));
+      await device.exportText(ANKI_FILE_NAME, toAnkiFile(words, titles));
+    },
+  };
+}

@@ -1,0 +1,164 @@
+/** @import {PayloadAction} from '@reduxjs/toolkit' */
+/** @import {Failure} from '../api/core/errors.js' */
+/** @import {LineKey, Segment} from '../api/core/types.js' */
+/** @import {Entry, Lookup, SavedKey} from '../api/core/words.js' */
+/** @import {RootState, Thunk} from './thunk.js' */
+import {createSelector, createSlice, isAnyOf} from '@reduxjs/toolkit';
+import {toFailure} from '../api/core/errors.js';
+import {sentenceAround} from '../api/core/sentences.js';
+import {selectEpisode} from './episodes.js';
+import {
+  clockChanged,
+  pauseRequested,
+  playerClosed,
+  playerOpened,
+  playRequested,
+  selectOpenEpisodeId,
+  selectWantsToPlay,
+} from './player.js';
+import {savedWordRemoved} from './savedWords.js';
+import {selectSettings} from './settings.js';
+
+/** @typedef {LineKey & {text: string, offset: number}} Tap */
+
+/**
+ * @typedef {object} LookupState
+ * @property {Tap | null} tap The latest. Null while the sheet is closed.
+ * @property {(Lookup & {tap: Tap}) | null} answer Stays until the next one comes, so the sheet does not flicker.
+ * @property {Failure | null} failure
+ * @property {number} chosen Which of the answer's matches is shown.
+ * @property {SavedKey[]} saved The open episode's saved words.
+ * @property {boolean} pausedPlayback
+ */
+
+/** Enough for a flash card. */
+const MAX_SAVED_SENSES = 4;
+
+/** @type {LookupState} */
+const CLOSED = {tap: null, answer: null, failure: null, chosen: 0, saved: [], pausedPlayback: false};
+
+const {reducer, actions} = createSlice({
+  name: 'lookup',
+  initialState: CLOSED,
+  reducers: {
+    /** @param {PayloadAction<{tap: Tap, pausedPlayback: boolean}>} action */
+    tapped(state, {payload}) {
+      state.tap = payload.tap;
+      state.failure = null;
+      state.pausedPlayback ||= payload.pausedPlayback;
+    },
+    /** @param {PayloadAction<Pick<LookupState, 'answer' | 'saved'>>} action */
+    answered: (state, {payload}) => ({...state, ...payload, chosen: 0}),
+    /** @param {PayloadAction<Failure>} action */
+    failed: (state, {payload}) => ({...state, answer: null, failure: payload}),
+    /** @param {PayloadAction<number>} action */
+    matchChosen: (state, {payload}) => ({...state, chosen: payload}),
+    /** @param {PayloadAction<SavedKey[]>} action */
+    wordSaved: (state, {payload}) => ({...state, saved: payload}),
+    lookupDismissed: () => CLOSED,
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(clockChanged, (state, {payload}) => {
+        // Once the listener has pressed Play, any later pause is theirs.
+        state.pausedPlayback &&= !payload.wantsToPlay;
+      })
+      .addCase(savedWordRemoved, (state, {payload}) => {
+        state.saved = state.saved.filter(({id}) => id !== payload);
+      })
+      .addMatcher(isAnyOf(playerOpened, playerClosed), () => CLOSED),
+});
+
+export const lookupReducer = reducer;
+export const {matchChosen, lookupDismissed} = actions;
+
+/** @param {RootState} state */
+export const selectLookup = state => state.lookup;
+
+/** @param {RootState} state */
+const selectAnswer = state => state.lookup.answer;
+
+/** @param {RootState} state */
+const selectMatch = ({lookup}) => lookup.answer?.matches[lookup.chosen];
+
+/** @param {Entry} entry */
+const savedAs = ({headword, readings: [reading = '']}) => ({headword, reading});
+
+/** @param {RootState} state */
+export function selectIsSaved(state) {
+  const match = selectMatch(state);
+  const shown = match && savedAs(match.entry);
+  return state.lookup.saved.some(
+    ({headword, reading}) => headword === shown?.headword && reading === shown.reading,
+  );
+}
+
+/** The part of the transcript that the sheet is about. */
+export const selectMarkedWord = createSelector([selectAnswer, selectMatch], (answer, match) => {
+  if (!answer) {
+    return null;
+  }
+  const {start, end} = match ?? answer.word;
+  return {chapter: answer.tap.chapter, line: answer.tap.line, start, end};
+});
+
+/**
+ * @param {{segment: Pick<Segment, 'chapter' | 'line' | 'text'>, offset: number}} place
+ * @returns {Thunk}
+ */
+export const wordTapped =
+  ({segment: {chapter, line, text}, offset}) =>
+  async (dispatch, getState, api) => {
+    const episode = selectEpisode(getState(), selectOpenEpisodeId(getState()) ?? '');
+    if (!episode) {
+      return;
+    }
+    const pausedPlayback = selectSettings(getState()).pauseOnLookup && selectWantsToPlay(getState());
+    if (pausedPlayback) {
+      dispatch(pauseRequested());
+    }
+    const tap = {chapter, line, text, offset};
+    // Asked before the sheet is drawn, so that the two overlap.
+    const asking = Promise.all([
+      api.dictionary.lookUp(episode.language, text, offset),
+      api.savedWords.keysFor(episode.id),
+    ]);
+    dispatch(actions.tapped({tap, pausedPlayback}));
+    const outcome = await asking.then(
+      ([lookup, saved]) => actions.answered({answer: {...lookup, tap}, saved}),
+      error => actions.failed(toFailure(error)),
+    );
+    if (selectLookup(getState()).tap === tap) {
+      dispatch(outcome);
+    }
+  };
+
+/** @returns {Thunk<void>} */
+export const lookupClosed = () => (dispatch, getState) => {
+  const {pausedPlayback} = selectLookup(getState());
+  dispatch(lookupDismissed());
+  if (pausedPlayback) {
+    dispatch(playRequested());
+  }
+};
+
+/** @returns {Thunk} */
+export const saveShownWord = () => async (dispatch, getState, api) => {
+  const answer = selectAnswer(getState());
+  const match = selectMatch(getState());
+  const episodeId = selectOpenEpisodeId(getState());
+  if (!answer || !match || !episodeId) {
+    return;
+  }
+  const {chapter, line, text} = answer.tap;
+  await api.savedWords.add({
+    episodeId,
+    chapter,
+    line,
+    language: match.entry.language,
+    ...savedAs(match.entry),
+    senses: match.entry.senses.slice(0, MAX_SAVED_SENSES),
+    ...sentenceAround(text, match),
+  });
+  dispatch(actions.wordSaved(await api.savedWords.keysFor(episodeId)));
+};

@@ -1,0 +1,10 @@
+import {buildDictionary} from '../../tools/dictionary/index.js';
+import {openNodeSql} from './sqlite.js';
+
+/**
+ * The real dictionary, built on first use.
+ * @returns {import('../../src/api/platform/dictionary/port.js').DictionaryFile}
+ */
+export const createNodeDictionary = () => ({
+  open: async () => openNodeSql(await buildDictionary(), {readOnly: true}),
+});

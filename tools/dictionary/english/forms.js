@@ -1,0 +1,111 @@
+/** @import {Inflection, PartOfSpeech} from '../../../src/api/core/words.js' */
+/** @import {EnglishForm} from '../../../src/api/dictionary/store.js' */
+/** @import {EnglishEntry, Use} from './entries.js' */
+import {PARTICLE} from '../../../src/api/dictionary/english/phrases.js';
+import {inflect, TAGS} from './inflect.js';
+
+/** Roughly what share of a word's uses each form has. @type {Partial<Record<Inflection, number>>} */
+const SHARES = {
+  plural: 0.25,
+  present: 0.2,
+  thirdPerson: 0.08,
+  past: 0.2,
+  pastParticiple: 0.2,
+  ingForm: 0.12,
+  comparative: 0.02,
+  superlative: 0.02,
+  adverbial: 0.0001,
+};
+
+/** The Penn Treebank's tags for each form, or else for each part of speech. @type {Partial<Record<Inflection | PartOfSpeech, RegExp>>} */
+const TAG_PATTERNS = {
+  plural: /^NNP?S/,
+  present: /^VBP/,
+  thirdPerson: /^VBZ/,
+  past: /^VB[DN]/,
+  pastParticiple: /^VB[DN]/,
+  ingForm: /^VBG/,
+  comparative: /^(JJ|RB)R/,
+  superlative: /^(JJ|RB)S/,
+  noun: /^NN/,
+  verb: /^(VBP?|MD)$/,
+  adjective: /^JJ/,
+  adverb: /^(W?RB|RP)/,
+  preposition: /^(IN|TO)/,
+  conjunction: /^(IN|CC|WRB)/,
+  determiner: /^(W?DT|PDT|PRP\$)/,
+  pronoun: /^(PRP|WP|EX|W?DT)/,
+  number: /^CD/,
+};
+
+/** WordNet leaves out grammar words, which are the most frequent of all. */
+const GRAMMAR_WORD_FREQUENCY = 500;
+const GRAMMAR_PARTS = ['preposition', 'conjunction', 'determiner', 'pronoun', 'number'];
+const SET_PHRASE_COST = -150;
+const LOOSE_PHRASE_COST = 150;
+
+/**
+ * Every form of an entry, at a cost of ten times the negative logarithm of how often it is met.
+ * @param {EnglishEntry} entry
+ * @returns {Omit<EnglishForm, 'entryId'>[]}
+ */
+export function englishForms({headword, key, uses}) {
+  return uses.flatMap(use => {
+    const {partOfSpeech} = use;
+    const isGrammarWord = GRAMMAR_PARTS.includes(partOfSpeech) && tagRank(key, partOfSpeech) === 0;
+    const frequency = isGrammarWord ? GRAMMAR_WORD_FREQUENCY : use.frequency + (use.listed ? 0.5 : 0.1);
+    const cost = -10 * Math.log(frequency) + phraseCost(key, use) + (/^\p{Lu}/u.test(headword) ? 1 : 0);
+    const baseShare = partOfSpeech === 'verb' ? 0.4 : 0.8;
+    /** @type {[string, Inflection | ''][]} */
+    const forms = [[key, ''], ...inflect(key, partOfSpeech)];
+    return forms.map(([form, inflection]) => ({
+      key: form,
+      partOfSpeech,
+      inflection,
+      cost:
+        cost -
+        10 * Math.log((inflection && SHARES[inflection]) || baseShare) +
+        tagCost(form, inflection || partOfSpeech),
+    }));
+  });
+}
+
+/**
+ * Where this use stands among the word's known tags: -1 when it is not among them, null for an unknown word.
+ * @param {string} form
+ * @param {Inflection | PartOfSpeech} use
+ */
+const tagRank = (form, use) => TAGS[form]?.findIndex(tag => TAG_PATTERNS[use]?.test(tag)) ?? null;
+
+/**
+ * @param {string} form
+ * @param {Inflection | PartOfSpeech} use
+ */
+function tagCost(form, use) {
+  const rank = tagRank(form, use);
+  if (rank === null || rank === 0) {
+    return 0;
+  }
+  return rank === -1 ? 25 : 10;
+}
+
+/**
+ * A set phrase comes before the words in it. One that is often only those words side by side ("live in",
+ * "go home") comes after them.
+ * @param {string} key
+ * @param {Use} use
+ */
+function phraseCost(key, {partOfSpeech, frequency, listed}) {
+  const words = key.split(' ');
+  if (words.length === 1) {
+    return 0;
+  }
+  const last = words[words.length - 1];
+  const isLiteral = /^(be|have|do)$/.test(words[0]) || /^(home|there|here|it|to)$/.test(last);
+  const isAdverbParticle = PARTICLE.test(last) && !/^(in|on|over|through|around)$/.test(last);
+  const isSet =
+    partOfSpeech === 'verb'
+      ? !isLiteral && (isAdverbParticle || frequency >= 3 || (listed && !TAGS[last]?.includes('IN')))
+      : partOfSpeech === 'noun' || partOfSpeech === 'properNoun' || listed || frequency >= 3;
+  return (isSet ? SET_PHRASE_COST : LOOSE_PHRASE_COST) - 30 * words.length;
+}

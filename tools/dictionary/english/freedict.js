@@ -1,0 +1,51 @@
+/**
+ * A FreeDict article is a heading, then Japanese translations and English definitions in turn:
+ *
+ *     cell //sɛl// <n>
+ *     1. 細胞
+ *     basic unit of a living organism
+ *     2. 電池, セル
+ */
+
+/** @import {PartOfSpeech} from '../../../src/api/core/words.js' */
+
+/** @typedef {{headword: string, partOfSpeech: PartOfSpeech, translations: string[][]}} Article A list for each sense. */
+
+/** @type {Record<string, PartOfSpeech>} */
+const PARTS_OF_SPEECH = {
+  n: 'noun',
+  pn: 'properNoun',
+  v: 'verb',
+  adj: 'adjective',
+  adv: 'adverb',
+  numeral: 'number',
+  pronoun: 'pronoun',
+  article: 'determiner',
+  determiner: 'determiner',
+  preposition: 'preposition',
+  conjunction: 'conjunction',
+  interjection: 'interjection',
+  particle: 'particle',
+};
+
+const JAPANESE = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]/u;
+
+/**
+ * @param {string} text
+ * @returns {Article | null} Null for an affix, which no tap can land on.
+ */
+export function parseArticle(text) {
+  const [heading, ...lines] = text.trim().split('\n');
+  const headword = heading.replace(/ [/<].*/, '');
+  const translations = lines
+    .filter((line, index) => index === 0 || /^\d+\. /.test(line))
+    .map(line =>
+      line
+        .replace(/^\d+\. | \d+\.$|\s*[(（][^)）]*[)）]/g, '')
+        .split(/[,、，;]/)
+        .map(word => word.trim().replace(/^(\.{3}|…+|[~〜～])/, '〜'))
+        .filter(word => JAPANESE.test(word) && !/[a-z]{3}|[[\]|{}]/.test(word)),
+    );
+  const partOfSpeech = PARTS_OF_SPEECH[/<(\w+)>$/.exec(heading)?.[1] ?? ''] ?? 'expression';
+  return /^-|-$/.test(headword) ? null : {headword, partOfSpeech, translations};
+}

@@ -1,0 +1,111 @@
+/** @import {Paradigm} from '../../../src/api/dictionary/japanese/conjugation.js' */
+/** @import {Role} from '../../../src/api/dictionary/japanese/links.js' */
+/** @import {JapaneseForm, Variant} from '../../../src/api/dictionary/store.js' */
+/** @import {EdictEntry, EdictSense} from './edict.js' */
+import {fold} from '../../../src/api/dictionary/fold.js';
+import {MAX_KEY_LENGTH} from '../../../src/api/dictionary/japanese/words.js';
+import {writtenCosts} from './costs.js';
+
+/** @typedef {{key: string, kind: Role | Paradigm, cost: number}} Use */
+
+/** An EDICT tag, the ending that its dictionary form loses, and how the stem goes on. @type {[RegExp, string, Paradigm][]} */
+const CONJUGATIONS = [
+  [/^v1/, 'る', 'ichidan'],
+  [/^v5u$/, 'う', 'u'],
+  [/^v5k$/, 'く', 'ku'],
+  [/^v5g$/, 'ぐ', 'gu'],
+  [/^v5s$/, 'す', 'su'],
+  [/^v5t$/, 'つ', 'tsu'],
+  [/^v5n$/, 'ぬ', 'nu'],
+  [/^v5b$/, 'ぶ', 'bu'],
+  [/^v5m$/, 'む', 'mu'],
+  [/^v5r(-i)?$/, 'る', 'ru'],
+  [/^v5k-s$/, 'く', 'iku'],
+  [/^v5u-s$/, 'う', 'tou'],
+  [/^v5aru$/, 'る', 'nasaru'],
+  [/^vs-[is]$/, 'する', 'suru'],
+  [/^vz$/, 'ずる', 'zuru'],
+  [/^vk$/, 'くる', 'kuru'],
+  [/^vk$/, 'る', 'kuruKanji'],
+  [/^adj-ix?$/, 'い', 'iAdjective'],
+];
+
+/** @type {[RegExp, Role][]} */
+const ROLES = [
+  [/^(n|n-t|n-adv|n-pr|pn|adj-no|adj-f)$/, 'noun'],
+  [/^vs$/, 'suruNoun'],
+  [/^adj-(na|t)$/, 'naAdjective'],
+  [/^num$/, 'number'],
+  [/^ctr$/, 'counter'],
+  [/pref$/, 'prefix'],
+  [/suf$/, 'suffix'],
+  [/^(adv|adv-to|n-adv|n-t)$/, 'adverb'],
+  [/^adj-pn$/, 'determiner'],
+  [/^prt$/, 'particle'],
+  [/^(aux|cop)/, 'auxiliary'],
+  [/^(int|conj)$/, 'opener'],
+];
+
+/** The particles that may follow another: には, でも, への, からと. */
+const STACKING_PARTICLE = /^[はものと]$/;
+const LATER_SENSE_COST = 7;
+const EXPRESSION_COST = 20;
+const GRAMMAR_WORD_BONUS = 50;
+
+/**
+ * Every way in which an entry can appear in text, each at its lowest cost.
+ * @param {EdictEntry} entry
+ * @param {Variant[]} variants
+ * @returns {Omit<JapaneseForm, 'entryId'>[]}
+ */
+export function japaneseForms(entry, variants) {
+  /** @type {Map<string, Omit<JapaneseForm, 'entryId'>>} */
+  const forms = new Map();
+  for (const {written, pairing, cost: writtenCost, isEveryday} of writtenCosts(entry)) {
+    const ownVariant = variants.findIndex(([headword, reading = headword]) => {
+      return headword === written.normalize('NFKC') && reading === pairing.reading;
+    });
+    const variant = ownVariant === -1 ? entry.pairings.indexOf(pairing) : ownVariant;
+    entry.senses.forEach((edictSense, sense) => {
+      for (const {key, kind, cost: useCost} of usesOf(fold(written), edictSense, isEveryday)) {
+        const cost = writtenCost + useCost + (sense > 0 ? LATER_SENSE_COST : 0);
+        if (key.length <= MAX_KEY_LENGTH && cost < (forms.get(`${key} ${kind}`)?.cost ?? Infinity)) {
+          forms.set(`${key} ${kind}`, {key, kind, variant, sense, cost});
+        }
+      }
+    });
+  }
+  return [...forms.values()];
+}
+
+/**
+ * @param {string} word
+ * @param {EdictSense} sense
+ * @param {boolean} isEveryday
+ * @returns {Use[]}
+ */
+function usesOf(word, {grammar}, isEveryday) {
+  const has = (/** @type {RegExp} */ tags) => grammar.some(tag => tags.test(tag));
+  const cost = has(/^exp$/) ? EXPRESSION_COST : 0;
+
+  // いい does not conjugate: its other forms are those of よい.
+  if (has(/^adj-ix$/) && word.endsWith('いい')) {
+    return [{key: word, kind: 'predicate', cost}];
+  }
+  const conjugation = CONJUGATIONS.find(([tags, ending]) => has(tags) && word.endsWith(ending));
+  if (conjugation) {
+    const [, ending, kind] = conjugation;
+    const stem = {key: word.slice(0, -ending.length), kind, cost: cost + (has(/^(aux-v|suf)$/) ? 20 : 0)};
+    return has(/^aux/) && isEveryday ? [stem, {key: word, kind: 'auxiliary', cost}] : [stem];
+  }
+  // A する noun links as any noun does, and more.
+  const roles = ROLES.filter(([tags, role]) => has(tags) && !(role === 'noun' && has(/^vs$/)));
+  if (roles.length === 0) {
+    return [{key: word, kind: 'phrase', cost: EXPRESSION_COST + 10}];
+  }
+  return roles.map(([, role]) => ({
+    key: word,
+    kind: role === 'particle' && STACKING_PARTICLE.test(word) ? 'topic' : role,
+    cost: cost - (isEveryday && (role === 'particle' || role === 'auxiliary') ? GRAMMAR_WORD_BONUS : 0),
+  }));
+}
