@@ -30,7 +30,7 @@ const JAPANESE = [
 export function proseLines(page, {language = 'en', count = 14} = {}) {
   const sentences = language === 'ja' ? JAPANESE : ENGLISH;
   const lines = Array.from({length: count}, (_, line) => sentences[(page * 3 + line) % sentences.length]);
-  lines[count >> 1] =
+  lines[Math.floor(count / 2)] =
     language === 'ja' ? `これは第${page}ページの話です。` : `This is the lesson of page ${page}.`;
   return lines;
 }

@@ -1,18 +1,59 @@
+/** @import {Language} from '../../core/types.js' */
+/** @import {PdfText} from '../messages.js' */
+/** @import {Page} from './types.js' */
 import {AppError} from '../../core/errors.js';
 import {MIN_SOURCE_CHARS} from '../../core/limits.js';
+import {tidy} from './characters.js';
+import {dropFurniture} from './furniture.js';
+import {isGarbled} from './garbled.js';
+import {createHyphenMender} from './hyphens.js';
+import {toLines} from './lines.js';
+import {mendPageBreaks, toParagraphs} from './paragraphs.js';
+import {dropRuby} from './ruby.js';
+import {toRuns} from './runs.js';
+import {countCharacters, sum} from './statistics.js';
 
-export function cleanDocument(rawPages) {
-  const pages = rawPages.map(({runs}) =>
-    runs
-      .map(run => run.text + (run.eol ? ' ' : ''))
-      .join('')
-      .normalize('NFKC')
-      .replace(/(?<=[\u3000-\u9fff]) (?=[\u3000-\u9fff])/g, '')
-      .trim(),
+/**
+ * Turns what a PDF draws into the text that its author wrote, or throws when too little of that is there.
+ * @param {Page[]} drawn
+ * @param {string} englishWords Separated by spaces.
+ * @returns {PdfText}
+ */
+export function cleanDocument(drawn, englishWords) {
+  const lined = drawn.map(({width, height, items}) => ({
+    width,
+    height,
+    lines: toLines(dropRuby(toRuns(items))),
+  }));
+  const bodies = dropFurniture(lined);
+  const mendHyphen = createHyphenMender(
+    bodies.flat().map(line => line.text),
+    englishWords,
   );
-  const text = pages.join('');
-  if (text.length < MIN_SOURCE_CHARS) {
+  const texts = mendPageBreaks(
+    bodies.map(lines => toParagraphs(lines, mendHyphen)),
+    mendHyphen,
+  );
+  const garbled = texts.map(isGarbled);
+  const pages = texts.map((text, page) => (garbled[page] ? '' : tidy(text)));
+
+  const readable = pages.join('');
+  if (sum(texts.map((text, page) => (garbled[page] ? text.length : 0))) > readable.length) {
+    throw new AppError('pdf-garbled');
+  }
+  if (readable.length < MIN_SOURCE_CHARS) {
     throw new AppError('pdf-too-little-text');
   }
-  return {pages, language: text.replace(/[^\u3040-\u30ff]/g, '').length > text.length / 10 ? 'ja' : 'en'};
+  return {pages, language: languageOf(readable)};
+}
+
+/**
+ * @param {string} text
+ * @returns {Language}
+ */
+function languageOf(text) {
+  const kana = countCharacters(text, /[\u3041-\u30FA]/g);
+  const kanji = countCharacters(text, /\p{Script=Han}/gu);
+  // A Japanese character says about as much as three letters. Kanji without kana are Chinese.
+  return 3 * (kana + kanji) > countCharacters(text, /[a-z]/gi) && kana > kanji / 10 ? 'ja' : 'en';
 }

@@ -6,30 +6,33 @@ import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import {AppError} from '../../core/errors.js';
 import {MAX_PDF_PAGES} from '../../core/limits.js';
 
-/* global BUNDLED_CMAPS -- written ahead of this script by the build */
-
 /** The format allows this much junk before its signature. */
 const SIGNATURE_WINDOW = 1024;
 
-/** Gives pdf.js the character maps in the page, without which much Japanese text vanishes, and nothing else. */
-class BundledCMaps {
-  /** @param {{filename: string}} request */
-  async fetch({filename}) {
-    if (!Object.hasOwn(BUNDLED_CMAPS, filename)) {
-      throw new Error(`${filename} is not bundled`);
+/**
+ * Serves pdf.js its character maps, without which much Japanese text vanishes, and nothing else.
+ * @param {Record<string, string>} cMaps
+ */
+const cMapSource = cMaps =>
+  class {
+    /** @param {{filename: string}} request */
+    async fetch({filename}) {
+      if (!Object.hasOwn(cMaps, filename)) {
+        throw new Error(`${filename} is not bundled`);
+      }
+      return Uint8Array.from(atob(cMaps[filename]), char => char.charCodeAt(0));
     }
-    return Uint8Array.from(atob(BUNDLED_CMAPS[filename]), char => char.charCodeAt(0));
-  }
-}
+  };
 
 /**
- * Every page's text runs, in the order in which the file draws them.
+ * Every page's text, in the order in which the file draws them.
  * @param {Uint8Array} bytes
+ * @param {Record<string, string>} cMaps
  * @param {(pagesRead: number, pageCount: number) => void} onProgress
  * @returns {Promise<Page[]>}
  */
-export async function extractPages(bytes, onProgress) {
-  const document = await openDocument(bytes);
+export async function extractPages(bytes, cMaps, onProgress) {
+  const document = await openDocument(bytes, cMaps);
   if (document.numPages > MAX_PDF_PAGES) {
     throw new AppError('pdf-too-many-pages');
   }
@@ -46,16 +49,19 @@ export async function extractPages(bytes, onProgress) {
   if (!pages.some(Boolean)) {
     throw new AppError('pdf-damaged');
   }
-  return pages.map(page => page ?? {width: 0, height: 0, runs: []});
+  return pages.map(page => page ?? {width: 0, height: 0, items: []});
 }
 
-/** @param {Uint8Array} bytes */
-async function openDocument(bytes) {
+/**
+ * @param {Uint8Array} bytes
+ * @param {Record<string, string>} cMaps
+ */
+async function openDocument(bytes, cMaps) {
   const signed = String.fromCharCode(...bytes.subarray(0, SIGNATURE_WINDOW)).includes('%PDF-');
   try {
     return await getDocument({
       data: bytes,
-      BinaryDataFactory: BundledCMaps,
+      BinaryDataFactory: cMapSource(cMaps),
       disableFontFace: true,
       enableXfa: false,
       isOffscreenCanvasSupported: false,
@@ -79,7 +85,7 @@ async function openDocument(bytes) {
 async function extractPage(page) {
   const {width, height, transform} = page.getViewport({scale: 1});
   const {items} = await page.getTextContent();
-  const runs = items
+  const placed = items
     .filter(item => 'str' in item)
     .map(item => {
       const [a, b, c, d, x, y] = Util.transform(transform, item.transform);
@@ -90,10 +96,9 @@ async function extractPage(page) {
         y,
         size: Math.hypot(c, d),
         length: vertical ? item.height : item.width,
-        angle: vertical ? Math.atan2(-d, -c) : Math.atan2(b, a),
+        angle: Math.round(((vertical ? Math.atan2(-d, -c) : Math.atan2(b, a)) * 180) / Math.PI + 360) % 360,
         vertical,
-        eol: item.hasEOL,
       };
     });
-  return {width, height, runs};
+  return {width, height, items: placed};
 }

@@ -6,6 +6,14 @@ import {AppError} from '../../core/errors.js';
 import {cleanDocument} from '../clean/index.js';
 import {extractPages} from './extract.js';
 
+/**
+ * `cMaps` holds base64 by file name, and `englishWords` is separated by spaces.
+ * @typedef {{cMaps: Record<string, string>, englishWords: string}} BundledData
+ */
+
+/** The build sets this ahead of the script. */
+const {cMaps, englishWords} = /** @type {BundledData} */ (Reflect.get(self, 'BUNDLED_DATA'));
+
 /** @param {ReaderMessage} message */
 const tellApp = message => self.postMessage(JSON.stringify(message));
 
@@ -30,10 +38,10 @@ self.onmessage = ({data}) => {
 /** @param {Uint8Array} bytes */
 async function read(bytes) {
   try {
-    const pages = await extractPages(bytes, (pagesRead, pageCount) =>
+    const pages = await extractPages(bytes, cMaps, (pagesRead, pageCount) =>
       tellApp({type: 'progress', pagesRead, pageCount}),
     );
-    tellApp({type: 'read', text: cleanDocument(pages)});
+    tellApp({type: 'read', text: cleanDocument(pages, englishWords)});
   } catch (error) {
     const code = error instanceof AppError ? /** @type {PdfErrorCode} */ (error.code) : 'pdf-reader-failed';
     tellApp({type: 'refused', code});

@@ -1,0 +1,95 @@
+/** @import {Line} from './types.js' */
+import {median} from './statistics.js';
+
+/** How far into the page a header or footer may reach. */
+const MARGIN_SHARE = 0.2;
+
+/** @typedef {{width: number, height: number, lines: Line[]}} LinedPage */
+/** @typedef {'top' | 'bottom' | 'left' | 'right'} Side */
+
+/**
+ * A line near the page's edge.
+ * @typedef {object} MarginLine
+ * @property {Line} line
+ * @property {Side} side
+ * @property {number} depth From that side to its middle.
+ * @property {boolean} apart A gap wider than the page's line spacing lies between it and the body.
+ */
+
+/** @type {Side[]} */
+const SIDES = ['top', 'bottom', 'left', 'right'];
+
+/**
+ * The lines that run along each edge with nothing but such lines outside them, outermost first.
+ * @param {LinedPage} page
+ * @returns {MarginLine[][]} One list for each side.
+ */
+export function marginLines(page) {
+  const upright = page.lines.filter(line => !isSlanted(line));
+  const usualGap = Math.min(lineGap(upright), 1.2);
+
+  return SIDES.map(side => {
+    const sideways = side === 'left' || side === 'right';
+    const reach = MARGIN_SHARE * (sideways ? page.width : page.height);
+    const runsAlong = (/** @type {Line} */ line) => quarterTurns(line) % 2 === (sideways ? 1 : 0);
+    const placed = upright
+      .map(line => ({line, ...distances(line, side, page)}))
+      .sort((a, b) => a.near - b.near);
+    // A stamp up the side of the page may start below the footer, and does not make the footer body text.
+    const ordered = placed.filter(({line}) => runsAlong(line) || !isSideStamp(line, upright));
+
+    const bodyStart = ordered.findIndex(({line, far}) => !runsAlong(line) || far > reach);
+    const outer = bodyStart < 0 ? ordered : ordered.slice(0, bodyStart);
+    let inner = -Infinity;
+    const gapFollows = outer.map(({line, far}, index) => {
+      inner = Math.max(inner, far);
+      return (ordered[index + 1]?.near ?? Infinity) - inner > (usualGap + 0.3) * line.size;
+    });
+    const lastApart = gapFollows.lastIndexOf(true);
+    return outer.map(({line, near, far}, index) => ({
+      line,
+      side,
+      depth: (near + far) / 2,
+      apart: index <= lastApart,
+    }));
+  });
+}
+
+/** @param {Line} line */
+export const isSlanted = line => Math.abs(line.angle - 90 * Math.round(line.angle / 90)) > 10;
+
+/** @param {Line} line */
+const quarterTurns = line => Math.round(line.angle / 90) % 4;
+
+/**
+ * @param {Line} line
+ * @param {Line[]} lines
+ */
+const isSideStamp = (line, lines) => quarterTurns(line) === 3 && quarterTurns(lines[0]) !== 3;
+
+/**
+ * The usual space between one line and the next, in ems.
+ * @param {Line[]} lines
+ */
+export function lineGap(lines) {
+  const gaps = lines.slice(1).map((line, index) => (line.across - lines[index].across) / line.size - 1);
+  return median(gaps.filter(gap => gap > -0.3)) ?? 0.2;
+}
+
+/**
+ * How far a line's two edges are from one side of the page.
+ * @param {Line} line
+ * @param {Side} side
+ * @param {LinedPage} page
+ */
+function distances({angle, start, end, across, size}, side, {width, height}) {
+  const [cos, sin] = [Math.cos((angle * Math.PI) / 180), Math.sin((angle * Math.PI) / 180)];
+  const corners = [
+    [start, across - size / 2],
+    [end, across + size / 2],
+  ].map(([along, over]) => {
+    const [x, y] = [along * cos - over * sin, along * sin + over * cos];
+    return {top: y, bottom: height - y, left: x, right: width - x}[side];
+  });
+  return {near: Math.min(...corners), far: Math.max(...corners)};
+}
