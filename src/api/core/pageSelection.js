@@ -20,3 +20,16 @@ export function selectPages(charsPerPage, range) {
     emptyPages: counts.filter(count => count === 0).length,
   };
 }
+
+/**
+ * The range that the learner typed, or null if the PDF has no such range. A Japanese keyboard types full-width digits.
+ * @param {{first: string, last: string}} typed
+ * @param {number} pageCount
+ * @returns {PageRange | null}
+ */
+export function parsePageRange(typed, pageCount) {
+  const [first, last] = [typed.first, typed.last].map(text =>
+    Number(text.normalize('NFKC').match(/^\s*\d+\s*$/)?.[0]),
+  );
+  return first >= 1 && first <= last && last <= pageCount ? {first, last} : null;
+}

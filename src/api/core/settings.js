@@ -12,5 +12,4 @@ export const defaultSettings = deviceLanguage => ({
   textScale: 1,
   textModel: '',
   speechModel: '',
-  dataNoteSeen: false,
 });

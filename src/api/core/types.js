@@ -105,7 +105,6 @@
  * @property {number} textScale Multiplies the transcript's type size.
  * @property {string} textModel Empty for the built-in default, so that an update can change it.
  * @property {string} speechModel Likewise.
- * @property {boolean} dataNoteSeen
  */
 
 export {};

@@ -1,0 +1,40 @@
+const DOWNLOAD_START_MS = 60_000;
+
+let wantsAwake = false;
+/** @type {Promise<WakeLockSentinel | null> | null} */
+let wakeLock = null;
+
+function applyWakeLock() {
+  wakeLock?.then(lock => lock?.release());
+  // A browser may refuse, as on a low battery; the job goes on regardless.
+  wakeLock = wantsAwake && !document.hidden ? navigator.wakeLock.request('screen').catch(() => null) : null;
+}
+
+// The browser drops the lock whenever the page is hidden.
+document.addEventListener('visibilitychange', applyWakeLock);
+
+/** @type {import('./port.js').Device} */
+export const device = {
+  language: () => (navigator.languages.find(tag => /^(en|ja)\b/.test(tag))?.startsWith('ja') ? 'ja' : 'en'),
+
+  newId: () => crypto.randomUUID(),
+
+  isOnline: async () => navigator.onLine,
+
+  keepAwake(awake) {
+    wantsAwake = awake;
+    applyWakeLock();
+  },
+
+  onForegroundChange(listener) {
+    const report = () => listener(!document.hidden);
+    document.addEventListener('visibilitychange', report);
+    return () => document.removeEventListener('visibilitychange', report);
+  },
+
+  async exportText(fileName, text) {
+    const url = URL.createObjectURL(new Blob([text], {type: 'text/plain;charset=utf-8'}));
+    Object.assign(document.createElement('a'), {href: url, download: fileName}).click();
+    setTimeout(() => URL.revokeObjectURL(url), DOWNLOAD_START_MS);
+  },
+};

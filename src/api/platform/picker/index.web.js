@@ -1,0 +1,48 @@
+import {writeStoredFile} from '../files/opfs.web.js';
+
+/**
+ * @param {Blob} blob
+ * @returns {Promise<string>}
+ */
+const toBase64 = blob =>
+  new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(String(reader.result).split(',')[1] ?? '');
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+
+/**
+ * @param {File} file
+ * @returns {import('./port.js').PickedFile}
+ */
+const asPickedFile = file => ({
+  name: file.name,
+  size: file.size,
+  open: async () => ({
+    size: file.size,
+    readBase64: (start, length) => toBase64(file.slice(start, start + length)),
+    copyTo: path => writeStoredFile(path, [file]),
+    close: async () => {},
+  }),
+});
+
+/** @type {import('./port.js').Picker} */
+export const picker = {
+  async pickPdf() {
+    const input = Object.assign(document.createElement('input'), {
+      type: 'file',
+      accept: 'application/pdf,.pdf',
+      hidden: true,
+    });
+    // Safari sends no events from an input that is outside the document.
+    document.body.append(input);
+    await new Promise(resolve => {
+      input.onchange = input.oncancel = resolve;
+      input.click();
+    });
+    input.remove();
+    const file = input.files?.[0];
+    return file ? asPickedFile(file) : null;
+  },
+};

@@ -1,0 +1,53 @@
+import {FlashList} from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import {memo, useCallback, useEffect, useRef, useState} from 'react';
+import {selectShelfIds} from '../../reducers/shelf.js';
+import {useAppSelector} from '../hooks.js';
+import {useStrings} from '../strings/index.js';
+import {space, useLayout} from '../theme.js';
+import {Button} from '../ui/Button.js';
+import {EmptyState} from '../ui/EmptyState.js';
+import {CARD_MARGIN, EpisodeCard} from './EpisodeCard.js';
+import {EpisodeDialog} from './EpisodeDialog.js';
+
+const START_AT_TOP = {disabled: true};
+
+export const EpisodeGrid = memo(
+  /** @param {{search: string, order: import('../../reducers/shelf.js').SortOrder, onSearch: (search: string) => void}} props */
+  function Grid({search, order, onSearch}) {
+    const t = useStrings();
+    const {compact, wide, gutter} = useLayout();
+    const ids = useAppSelector(state => selectShelfIds(state, order, search));
+    const [dialog, setDialog] = useState(
+      /** @type {import('./EpisodeDialog.js').DialogRequest | null} */ (null),
+    );
+    const list = useRef(/** @type {import('@shopify/flash-list').FlashListRef<string> | null} */ (null));
+    const renderCard = useCallback(
+      (/** @type {{item: string}} */ {item}) => <EpisodeCard id={item} onDialog={setDialog} />,
+      [],
+    );
+
+    useEffect(() => list.current?.scrollToOffset({offset: 0}), [search, order]);
+
+    return (
+      <>
+        {ids.length === 0 ? (
+          <EmptyState glyph={SearchX} title={t.library.noMatch(search)}>
+            <Button label={t.library.clearSearch} onPress={() => onSearch('')} />
+          </EmptyState>
+        ) : (
+          <FlashList
+            ref={list}
+            data={ids}
+            renderItem={renderCard}
+            numColumns={compact ? 1 : wide ? 3 : 2}
+            maintainVisibleContentPosition={START_AT_TOP}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{paddingHorizontal: gutter - CARD_MARGIN, paddingBottom: space.xl}}
+          />
+        )}
+        {dialog && <EpisodeDialog {...dialog} onClose={() => setDialog(null)} />}
+      </>
+    );
+  },
+);

@@ -1,0 +1,54 @@
+/** @import {Routes} from './routes.js' */
+import {createNavigationContainerRef, DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createStackNavigator} from '@react-navigation/stack';
+import {useMemo, useState} from 'react';
+import {LibraryScreen} from '../library/LibraryScreen.js';
+import {NewEpisodeScreen} from '../new-episode/NewEpisodeScreen.js';
+import {MiniPlayer} from '../player/MiniPlayer.js';
+import {PlayerScreen} from '../player/PlayerScreen.js';
+import {ProgressScreen} from '../progress/ProgressScreen.js';
+import {SavedWordsScreen} from '../saved-words/SavedWordsScreen.js';
+import {SettingsScreen} from '../settings/SettingsScreen.js';
+import {useStrings} from '../strings/index.js';
+import {useColors} from '../theme.js';
+import {linking} from './linking';
+
+const Stack = /** @type {ReturnType<typeof createStackNavigator<Routes>>} */ (createStackNavigator());
+
+// Without `flex`, a browser lets a long screen grow past the window instead of scrolling inside it.
+const SCREEN_OPTIONS = {headerShown: false, cardStyle: {flex: 1}};
+
+export function Navigator() {
+  const t = useStrings();
+  const colors = useColors();
+  const [navigation] = useState(
+    /** @type {typeof createNavigationContainerRef<Routes>} */ (createNavigationContainerRef),
+  );
+  const [onPlayer, setOnPlayer] = useState(false);
+  const theme = useMemo(
+    () => ({...DefaultTheme, colors: {...DefaultTheme.colors, background: colors.ground}}),
+    [colors],
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      linking={linking}
+      documentTitle={{formatter: () => t.common.appName}}
+      onStateChange={() => setOnPlayer(navigation.getCurrentRoute()?.name === 'Player')}
+    >
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name="Library" component={LibraryScreen} />
+        <Stack.Screen name="NewEpisode" component={NewEpisodeScreen} />
+        <Stack.Screen name="Progress" component={ProgressScreen} />
+        <Stack.Screen name="Player" component={PlayerScreen} />
+        <Stack.Screen name="SavedWords" component={SavedWordsScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+      </Stack.Navigator>
+      {!onPlayer && (
+        <MiniPlayer onOpen={episodeId => navigation.navigate('Player', {episodeId}, {pop: true})} />
+      )}
+    </NavigationContainer>
+  );
+}

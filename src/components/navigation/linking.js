@@ -1,0 +1,5 @@
+/**
+ * Tablets take no links.
+ * @type {import('@react-navigation/native').LinkingOptions<import('./routes.js').Routes> | undefined}
+ */
+export const linking = undefined;

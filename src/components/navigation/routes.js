@@ -1,0 +1,21 @@
+import {useNavigation} from '@react-navigation/native';
+
+/**
+ * @typedef {object} Routes
+ * @property {undefined} Library
+ * @property {undefined} NewEpisode
+ * @property {{episodeId: string}} Progress
+ * @property {{episodeId: string, line?: import('../../api/core/types.js').LineKey, autoplay?: boolean}} Player
+ * @property {undefined} SavedWords
+ * @property {undefined} Settings
+ */
+
+/**
+ * @template {keyof Routes} Name
+ * @typedef {import('@react-navigation/stack').StackScreenProps<Routes, Name>} ScreenProps
+ */
+
+export const useAppNavigation = () =>
+  /** @type {import('@react-navigation/stack').StackNavigationProp<Routes>} */ (
+    /** @type {unknown} */ (useNavigation())
+  );

@@ -1,0 +1,91 @@
+/** @import {Failure} from '../../api/core/errors.js' */
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import {useState} from 'react';
+import {View} from 'react-native';
+import {toFailure} from '../../api/core/errors.js';
+import {generateEpisode, selectDraft} from '../../reducers/draft.js';
+import {useAppDispatch, useAppSelector} from '../hooks.js';
+import {useAppNavigation} from '../navigation/routes.js';
+import {KeyDialog} from '../settings/KeyDialog.js';
+import {useStrings} from '../strings/index.js';
+import {makeStyles, space, useLayout} from '../theme.js';
+import {Button} from '../ui/Button.js';
+import {FailureNotice, Notice} from '../ui/Notice.js';
+import {Text} from '../ui/Text.js';
+
+/**
+ * Generate, what it sends, and why it was refused.
+ * @param {{form: import('./useEpisodeForm.js').EpisodeForm, maxWidth: number}} props
+ */
+export function GenerateBar({form, maxWidth}) {
+  const styles = useStyles();
+  const t = useStrings();
+  const {compact, gutter} = useLayout();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const {reading, submitting} = useAppSelector(selectDraft);
+  const [refusedProblem, setRefusedProblem] = useState(/** @type {string | null} */ (null));
+  const [failure, setFailure] = useState(/** @type {Failure | null} */ (null));
+  const needsKey = failure?.code === 'key-missing';
+
+  async function generate() {
+    setFailure(null);
+    setRefusedProblem(form.problem);
+    if (form.problem) {
+      return;
+    }
+    try {
+      const episode = await dispatch(generateEpisode(form.options));
+      if (episode && navigation.isFocused()) {
+        navigation.replace('Progress', {episodeId: episode.id});
+      }
+    } catch (error) {
+      setFailure(toFailure(error));
+    }
+  }
+
+  return (
+    <View style={[styles.bar, {paddingHorizontal: gutter}]}>
+      <View style={[styles.content, {maxWidth}]}>
+        {form.problem !== null && form.problem === refusedProblem && (
+          <Notice tone="error" title={form.problem} />
+        )}
+        {failure && !needsKey && <FailureNotice failure={failure} />}
+        <View style={compact ? styles.stacked : styles.row}>
+          {!form.demo && (
+            <Text variant="caption" color="softInk" style={!compact && styles.note}>
+              {t.key.dataNote}
+            </Text>
+          )}
+          <Button
+            testID="generate"
+            large
+            kind="primary"
+            glyph={AudioLines}
+            label={t.newEpisode.generate}
+            disabled={reading !== null}
+            busy={submitting}
+            onPress={generate}
+            style={styles.button}
+          />
+        </View>
+      </View>
+      {needsKey && <KeyDialog onClose={() => setFailure(null)} onSaved={generate} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  bar: {
+    alignItems: 'center',
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.paper,
+  },
+  content: {width: '100%', gap: space.md},
+  row: {flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: space.xl},
+  stacked: {gap: space.sm},
+  note: {flex: 1},
+  button: {minWidth: 200},
+}));

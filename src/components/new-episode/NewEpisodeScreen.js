@@ -1,0 +1,63 @@
+import {useEffect} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {discardDraft, selectDraft} from '../../reducers/draft.js';
+import {useAppDispatch, useAppSelector} from '../hooks.js';
+import {useStrings} from '../strings/index.js';
+import {FORM_WIDTH, space, useLayout} from '../theme.js';
+import {FormScroll} from '../ui/FormScroll.js';
+import {Screen} from '../ui/Screen.js';
+import {Section} from '../ui/Section.js';
+import {TitleField} from '../ui/TitleField.js';
+import {DemoNotice} from './DemoNotice.js';
+import {GenerateBar} from './GenerateBar.js';
+import {LessonOptions} from './LessonOptions.js';
+import {PageRangeField} from './PageRangeField.js';
+import {PdfPicker} from './PdfPicker.js';
+import {ScanOffer} from './ScanOffer.js';
+import {useEpisodeForm} from './useEpisodeForm.js';
+
+const TWO_COLUMN_WIDTH = 1040;
+
+export function NewEpisodeScreen() {
+  const t = useStrings();
+  const {wide} = useLayout();
+  const dispatch = useAppDispatch();
+  const {pdf} = useAppSelector(selectDraft);
+  const form = useEpisodeForm(pdf);
+  const maxWidth = wide ? TWO_COLUMN_WIDTH : FORM_WIDTH;
+
+  useEffect(() => () => void dispatch(discardDraft()), [dispatch]);
+
+  return (
+    <Screen title={t.newEpisode.title}>
+      <FormScroll maxWidth={maxWidth}>
+        <View style={[styles.columns, wide && styles.sideBySide]}>
+          <View style={[styles.column, wide && styles.half]}>
+            <Section>
+              <PdfPicker />
+              {pdf?.unreadable && <ScanOffer failure={pdf.unreadable} form={form} />}
+              {pdf && (!pdf.unreadable || form.values.sendScan) && (
+                <>
+                  <TitleField value={form.values.title} onChange={title => form.edit({title})} />
+                  {pdf.pageCount !== null && <PageRangeField pageCount={pdf.pageCount} form={form} />}
+                </>
+              )}
+            </Section>
+            {form.demo && <DemoNotice />}
+          </View>
+          <View style={wide && styles.half}>
+            <LessonOptions form={form} hasPdf={pdf !== null} />
+          </View>
+        </View>
+      </FormScroll>
+      <GenerateBar form={form} maxWidth={maxWidth} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: {gap: space.lg},
+  sideBySide: {flexDirection: 'row', gap: space.xl},
+  column: {gap: space.lg},
+  half: {flex: 1},
+});

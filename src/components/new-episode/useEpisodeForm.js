@@ -1,0 +1,73 @@
+/** @import {EpisodeOptions, PdfSummary} from '../../api/core/types.js' */
+import {useState} from 'react';
+import {MIN_SOURCE_CHARS} from '../../api/core/limits.js';
+import {parsePageRange, selectPages} from '../../api/core/pageSelection.js';
+import {titleFromFileName} from '../../api/core/title.js';
+import {selectUsesDemo} from '../../reducers/key.js';
+import {selectSettings} from '../../reducers/settings.js';
+import {useAppSelector} from '../hooks.js';
+import {useStrings} from '../strings/index.js';
+
+/** @typedef {Omit<EpisodeOptions, 'pageRange'> & {first: string, last: string, sendScan: boolean}} Values */
+
+/**
+ * The form's values, and what follows from them. Edits lie over the defaults, so that choosing another PDF
+ * refills only what was not typed.
+ * @param {PdfSummary | null} pdf
+ */
+export function useEpisodeForm(pdf) {
+  const t = useStrings();
+  const settings = useAppSelector(selectSettings);
+  const [edits, setEdits] = useState(/** @type {Partial<Values>} */ ({}));
+  const [editedPdf, setEditedPdf] = useState(pdf);
+  if (pdf !== editedPdf) {
+    // A page range, and consent to upload, belong to one file.
+    const {first: _first, last: _last, sendScan: _sendScan, ...kept} = edits;
+    setEdits(kept);
+    setEditedPdf(pdf);
+  }
+  const demo = useAppSelector(selectUsesDemo) && !edits.sendScan;
+
+  /** @type {Values} */
+  const values = {
+    title: pdf ? titleFromFileName(pdf.fileName) : '',
+    language: settings.defaultLanguage,
+    lengthPreset: settings.defaultLength,
+    level: 'standard',
+    hosts: 2,
+    webResearch: false,
+    first: '1',
+    last: String(pdf?.pageCount),
+    sendScan: false,
+    ...edits,
+    ...(demo && {webResearch: false}),
+    ...(demo && pdf && !pdf.unreadable && {language: pdf.language}),
+  };
+
+  const pageRange = pdf?.pageCount ? parsePageRange(values, pdf.pageCount) : null;
+  const selection = pdf && !pdf.unreadable && pageRange ? selectPages(pdf.charsPerPage, pageRange) : null;
+  const rangeError =
+    (pdf?.pageCount && !pageRange && t.newEpisode.badRange(pdf.pageCount)) ||
+    (selection && selection.charCount < MIN_SOURCE_CHARS && t.newEpisode.thinRange) ||
+    null;
+  const problem =
+    (!pdf && t.newEpisode.needsPdf) ||
+    (pdf?.unreadable && !values.sendScan && t.newEpisode.needsReadablePdf) ||
+    (!values.title.trim() && t.library.titleRequired) ||
+    rangeError;
+  const {title, language, lengthPreset, level, hosts, webResearch} = values;
+
+  return {
+    values,
+    edit: (/** @type {Partial<Values>} */ changes) => setEdits(earlier => ({...earlier, ...changes})),
+    demo,
+    selection,
+    rangeError,
+    /** What stands in the way of Generate. */
+    problem,
+    /** @type {EpisodeOptions} */
+    options: {title: title.trim(), language, lengthPreset, level, hosts, webResearch, pageRange},
+  };
+}
+
+/** @typedef {ReturnType<typeof useEpisodeForm>} EpisodeForm */

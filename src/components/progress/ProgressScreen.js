@@ -1,0 +1,82 @@
+import {useIsFocused} from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import {useEffect} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {LENGTH_MINUTES} from '../../api/core/limits.js';
+import {selectEpisode} from '../../reducers/episodes.js';
+import {selectJob} from '../../reducers/jobs.js';
+import {useAppSelector} from '../hooks.js';
+import {useStrings} from '../strings/index.js';
+import {space} from '../theme.js';
+import {Cover} from '../ui/Cover.js';
+import {EmptyState} from '../ui/EmptyState.js';
+import {FormScroll} from '../ui/FormScroll.js';
+import {Notice} from '../ui/Notice.js';
+import {ProgressBar} from '../ui/ProgressBar.js';
+import {Screen} from '../ui/Screen.js';
+import {Section} from '../ui/Section.js';
+import {Text} from '../ui/Text.js';
+import {RunningActions} from './RunningActions.js';
+import {Stepper} from './Stepper.js';
+import {StoppedActions} from './StoppedActions.js';
+
+/** @param {import('../navigation/routes.js').ScreenProps<'Progress'>} props */
+export function ProgressScreen({navigation, route}) {
+  const {episodeId} = route.params;
+  const t = useStrings();
+  const episode = useAppSelector(state => selectEpisode(state, episodeId));
+  const job = useAppSelector(state => selectJob(state, episodeId));
+  const opensPlayer = useIsFocused() && episode?.status === 'ready';
+
+  useEffect(() => {
+    if (opensPlayer) {
+      navigation.replace('Player', {episodeId});
+    }
+  }, [opensPlayer, navigation, episodeId]);
+
+  if (!episode) {
+    return (
+      <Screen title={t.progress.title}>
+        <EmptyState glyph={Trash} title={t.progress.gone} />
+      </Screen>
+    );
+  }
+  const facts = [
+    t.common.languages[episode.language],
+    t.common.aboutMinutes(LENGTH_MINUTES[episode.lengthPreset]),
+    t.newEpisode.hostCounts[episode.hosts],
+  ];
+
+  return (
+    <Screen title={t.progress.title}>
+      <FormScroll maxWidth={560}>
+        <View style={styles.episode}>
+          <Cover square title={episode.title} height={64} />
+          <View style={styles.words}>
+            <Text headingLevel={2} variant="title" language={episode.language} numberOfLines={3}>
+              {episode.title}
+            </Text>
+            <Text variant="caption" color="softInk">
+              {facts.join(' · ')}
+            </Text>
+          </View>
+        </View>
+        <Section>
+          <ProgressBar fraction={episode.progress} label={t.progress.overall} />
+          <Stepper episode={episode} activeSteps={job?.activeSteps ?? []} />
+        </Section>
+        {episode.status === 'failed' || episode.status === 'cancelled' ? (
+          <StoppedActions episode={episode} />
+        ) : (
+          <RunningActions episode={episode} waiting={job?.waiting ?? false} />
+        )}
+        {episode.demo && <Notice title={t.newEpisode.demoTitle} text={t.newEpisode.demoText} />}
+      </FormScroll>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  episode: {flexDirection: 'row', alignItems: 'center', gap: space.lg},
+  words: {flex: 1},
+});

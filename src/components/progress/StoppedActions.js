@@ -1,0 +1,83 @@
+/** @import {Failure} from '../../api/core/errors.js' */
+import Ban from 'lucide-react-native/icons/ban';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {toFailure} from '../../api/core/errors.js';
+import {countSavedWords, deleteEpisode, retryEpisode} from '../../reducers/episodes.js';
+import {useAppDispatch, useAttempt} from '../hooks.js';
+import {EpisodeDialog} from '../library/EpisodeDialog.js';
+import {useAppNavigation} from '../navigation/routes.js';
+import {KeyDialog} from '../settings/KeyDialog.js';
+import {useStrings} from '../strings/index.js';
+import {space} from '../theme.js';
+import {Button} from '../ui/Button.js';
+import {FailureNotice, Notice} from '../ui/Notice.js';
+
+/** @type {Failure['code'][]} */
+const MENDED_IN_SETTINGS = ['key-invalid', 'unreachable', 'model-unavailable', 'rejected'];
+
+/**
+ * Why a failed or cancelled job stopped, and the ways on from there.
+ * @param {{episode: import('../../api/core/types.js').Episode}} props
+ */
+export function StoppedActions({episode}) {
+  const t = useStrings();
+  const dispatch = useAppDispatch();
+  const attempt = useAttempt();
+  const navigation = useAppNavigation();
+  const [refusal, setRefusal] = useState(/** @type {Failure | null} */ (null));
+  const [confirming, setConfirming] = useState(false);
+  const cancelled = episode.status === 'cancelled';
+  const failure = refusal ?? episode.failure;
+
+  function retry(skipResearch = false) {
+    setRefusal(null);
+    dispatch(retryEpisode({id: episode.id, skipResearch})).catch(error => setRefusal(toFailure(error)));
+  }
+
+  async function discard() {
+    // Words saved while listening would go too, so that needs a second look.
+    if ((await dispatch(countSavedWords(episode.id))) > 0) {
+      setConfirming(true);
+    } else {
+      navigation.goBack();
+      await attempt(deleteEpisode(episode.id));
+    }
+  }
+
+  return (
+    <View style={styles.actions}>
+      {cancelled && (
+        <Notice glyph={Ban} title={t.library.statuses.cancelled} text={t.progress.cancelledText} />
+      )}
+      {failure && <FailureNotice failure={failure} />}
+      <Button
+        testID="retry"
+        large
+        kind="primary"
+        glyph={RotateCw}
+        label={cancelled ? t.progress.startAgain : t.progress.retry}
+        onPress={() => retry()}
+      />
+      {!cancelled && episode.step === 'research' && (
+        <Button label={t.progress.skipResearch} onPress={() => retry(true)} />
+      )}
+      {failure && MENDED_IN_SETTINGS.includes(failure.code) && (
+        <Button label={t.progress.openSettings} onPress={() => navigation.navigate('Settings')} />
+      )}
+      <Button
+        testID="discard"
+        kind="danger"
+        label={cancelled ? t.common.delete : t.progress.discard}
+        onPress={discard}
+      />
+      {refusal?.code === 'key-missing' && (
+        <KeyDialog onClose={() => setRefusal(null)} onSaved={() => retry()} />
+      )}
+      {confirming && <EpisodeDialog id={episode.id} step="delete" onClose={() => setConfirming(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({actions: {gap: space.md}});

@@ -1,0 +1,88 @@
+import {useState} from 'react';
+import {toFailure} from '../../api/core/errors.js';
+import {saveKey, selectKeyStatus} from '../../reducers/key.js';
+import {useAppDispatch, useAppSelector} from '../hooks.js';
+import {useStrings} from '../strings/index.js';
+import {Button} from '../ui/Button.js';
+import {ButtonRow} from '../ui/ButtonRow.js';
+import {Dialog} from '../ui/Dialog.js';
+import {Field} from '../ui/Field.js';
+import {Input} from '../ui/Input.js';
+import {FailureNotice} from '../ui/Notice.js';
+import {Text} from '../ui/Text.js';
+import {showToast} from '../ui/Toasts.js';
+import {Toggle} from '../ui/Toggle.js';
+
+// A browser sends the key as a WebSocket subprotocol, which allows little else.
+const WELL_FORMED = /^[\w-]+$/;
+
+/**
+ * Takes a key, checks it with the service, and keeps it.
+ * @param {{onClose: () => void, onSaved?: () => void}} props
+ */
+export function KeyDialog({onClose, onSaved}) {
+  const t = useStrings();
+  const dispatch = useAppDispatch();
+  const {asksToRemember} = useAppSelector(selectKeyStatus);
+  const [typed, setTyped] = useState('');
+  const [remember, setRemember] = useState(false);
+  const [{saving, malformed, failure}, setOutcome] = useState(
+    /** @type {{saving?: boolean, malformed?: boolean, failure?: import('../../api/core/errors.js').Failure}} */ ({}),
+  );
+
+  async function save() {
+    const key = typed.normalize('NFKC').trim();
+    if (!WELL_FORMED.test(key)) {
+      setOutcome({malformed: true});
+      return;
+    }
+    setOutcome({saving: true});
+    try {
+      await dispatch(saveKey(key, remember));
+      showToast(t.key.saved);
+      onClose();
+      onSaved?.();
+    } catch (error) {
+      setOutcome({failure: toFailure(error)});
+    }
+  }
+
+  return (
+    <Dialog holdsInput title={t.key.add} onClose={onClose}>
+      <Text>{t.key.why}</Text>
+      <Field label={t.key.label} hint={t.key.where} error={malformed ? t.key.malformed : null}>
+        <Input
+          testID="api-key"
+          label={t.key.label}
+          placeholder="sk-…"
+          autoFocus
+          secureTextEntry
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          invalid={malformed}
+          value={typed}
+          onChangeText={setTyped}
+          onSubmitEditing={save}
+        />
+      </Field>
+      {asksToRemember && (
+        <Toggle
+          testID="remember-key"
+          label={t.key.remember}
+          hint={t.key.rememberHint}
+          value={remember}
+          onChange={setRemember}
+        />
+      )}
+      <Text variant="caption" color="softInk">
+        {t.key.dataNote}
+      </Text>
+      {failure && <FailureNotice failure={failure} />}
+      <ButtonRow alignEnd>
+        <Button label={t.common.cancel} onPress={onClose} />
+        <Button testID="save-key" kind="primary" label={t.key.save} busy={saving} onPress={save} />
+      </ButtonRow>
+    </Dialog>
+  );
+}

@@ -1,0 +1,64 @@
+/** @import {Settings} from '../../api/core/types.js' */
+import {selectSettings, updateSettings} from '../../reducers/settings.js';
+import {useAppSelector, useAttempt} from '../hooks.js';
+import {useStrings} from '../strings/index.js';
+import {LanguageChoice, LengthChoice} from '../ui/EpisodeChoices.js';
+import {FormScroll} from '../ui/FormScroll.js';
+import {Screen} from '../ui/Screen.js';
+import {Section} from '../ui/Section.js';
+import {Text} from '../ui/Text.js';
+import {Toggle} from '../ui/Toggle.js';
+import {KeySection} from './KeySection.js';
+import {ModelsSection} from './ModelsSection.js';
+import {StorageSection} from './StorageSection.js';
+
+export function SettingsScreen() {
+  const {settings: t, key} = useStrings();
+  const attempt = useAttempt();
+  const settings = useAppSelector(selectSettings);
+  const update = (/** @type {Partial<Settings>} */ changes) => attempt(updateSettings(changes));
+
+  return (
+    <Screen title={t.title}>
+      <FormScroll>
+        <Section title={t.episodes}>
+          <LanguageChoice
+            label={t.defaultLanguage}
+            value={settings.defaultLanguage}
+            onChange={defaultLanguage => update({defaultLanguage})}
+          />
+          <LengthChoice
+            label={t.defaultLength}
+            value={settings.defaultLength}
+            onChange={defaultLength => update({defaultLength})}
+          />
+          <Toggle
+            testID="pause-on-lookup"
+            label={t.pauseOnLookup}
+            hint={t.pauseOnLookupHint}
+            value={settings.pauseOnLookup}
+            onChange={pauseOnLookup => update({pauseOnLookup})}
+          />
+        </Section>
+        <KeySection />
+        <ModelsSection settings={settings} onChange={update} />
+        <StorageSection />
+        <Notes title={t.aboutData} notes={[key.dataNote, ...t.dataNotes]} />
+        <Notes title={t.credits} notes={t.creditNotes} />
+      </FormScroll>
+    </Screen>
+  );
+}
+
+/** @param {{title: string, notes: string[]}} props */
+function Notes({title, notes}) {
+  return (
+    <Section title={title}>
+      {notes.map(note => (
+        <Text key={note} selectable variant="caption">
+          {note}
+        </Text>
+      ))}
+    </Section>
+  );
+}

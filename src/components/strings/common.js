@@ -1,0 +1,36 @@
+const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+
+export const en = {
+  appName: 'PDF to Podcast',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  save: 'Save',
+  tryAgain: 'Try again',
+  opening: 'Opening your library',
+  languages: {en: 'English', ja: 'Japanese'},
+  lengths: {short: 'Short', medium: 'Medium', long: 'Long'},
+  aboutMinutes: (/** @type {number} */ minutes) => `~${minutes} min`,
+  minutes: (/** @type {number} */ minutes) => `${minutes} min`,
+  date: (/** @type {Date} */ date) => `${MONTHS[date.getMonth()]} ${date.getDate()}, ${date.getFullYear()}`,
+  serviceSaid: (/** @type {string} */ words) => `The service said: ${words}`,
+};
+
+/** @type {typeof en} */
+export const ja = {
+  appName: 'PDF to Podcast',
+  back: '戻る',
+  cancel: 'キャンセル',
+  close: '閉じる',
+  delete: '削除',
+  save: '保存',
+  tryAgain: 'もう一度試す',
+  opening: 'ライブラリを開いています',
+  languages: {en: '英語', ja: '日本語'},
+  lengths: {short: '短め', medium: 'ふつう', long: '長め'},
+  aboutMinutes: minutes => `約${minutes}分`,
+  minutes: minutes => `${minutes}分`,
+  date: date => `${date.getFullYear()}年${date.getMonth() + 1}月${date.getDate()}日`,
+  serviceSaid: words => `サービスからのメッセージ：${words}`,
+};

@@ -1,0 +1,264 @@
+/** @type {Record<import('../../api/core/errors.js').ErrorCode, {title: string, advice: string}>} */
+export const en = {
+  'pdf-too-large': {
+    title: 'This PDF is larger than 30 MB',
+    advice: 'Compress it, or save the pages you need as a smaller PDF.',
+  },
+  'pdf-too-many-pages': {
+    title: 'This PDF has more than 200 pages',
+    advice: 'Save the chapters you need as a shorter PDF.',
+  },
+  'pdf-password': {
+    title: 'Remove the password and try again',
+    advice: 'This PDF needs a password to open. Save a copy without one.',
+  },
+  'pdf-too-little-text': {
+    title: 'This PDF has too little readable text (is it scanned images?)',
+    advice: 'An episode needs at least 500 characters of text.',
+  },
+  'pdf-garbled': {
+    title: 'The text in this PDF is garbled',
+    advice: 'Its fonts don’t say which letters they draw. Export it again from the original, if you have it.',
+  },
+  'pdf-empty': {
+    title: 'This file is empty',
+    advice: 'Its download may not have finished. Get the file again.',
+  },
+  'pdf-not-pdf': {
+    title: 'This file is not a PDF',
+    advice: 'It may be a web page or another document under a PDF’s name. Choose a different file.',
+  },
+  'pdf-damaged': {title: 'This PDF is damaged', advice: 'Download or export it again.'},
+  'pdf-unavailable': {
+    title: 'Couldn’t open this file',
+    advice: 'If it is in cloud storage, download it to this device first.',
+  },
+  'pdf-reader-failed': {
+    title: 'The PDF reader stopped before it finished',
+    advice: 'Choose the file again, or try a smaller one.',
+  },
+  offline: {
+    title: 'Connect to the internet to generate',
+    advice: 'Your finished episodes and the dictionary work offline.',
+  },
+  'key-missing': {title: 'An OpenAI API key is needed', advice: 'Add your key, then try again.'},
+  'key-invalid': {
+    title: 'OpenAI didn’t accept your API key',
+    advice: 'Check that it was copied whole, and has not been revoked.',
+  },
+  quota: {
+    title: 'Your OpenAI account is out of credit',
+    advice: 'Add credit or raise the limit under Billing at platform.openai.com, then retry.',
+  },
+  'rate-limit': {title: 'OpenAI is limiting your requests', advice: 'Wait a minute, then retry.'},
+  'daily-limit': {
+    title: 'You have reached OpenAI’s daily limit',
+    advice: 'Retry tomorrow. What was recorded is kept.',
+  },
+  'model-unavailable': {
+    title: 'This model is not available',
+    advice:
+      'It may have been retired, or your account may lack access. Name another in Settings, then retry.',
+  },
+  unreachable: {
+    title: "Couldn't reach the service",
+    advice: 'Check your connection and your API key, then try again.',
+  },
+  timeout: {title: 'The service stopped responding', advice: 'Check your connection, then retry.'},
+  'service-error': {title: 'The service had a problem', advice: 'This is usually brief. Retry in a moment.'},
+  rejected: {
+    title: 'The service turned the request down',
+    advice: 'If you changed a model in Settings, check its name.',
+  },
+  refused: {
+    title: 'The model declined to work with this material',
+    advice: 'Retry, or make an episode from other pages.',
+  },
+  'bad-response': {
+    title: 'The service’s reply couldn’t be read',
+    advice: 'If this network has a sign-in page, sign in first. Then retry.',
+  },
+  'script-unusable': {
+    title: 'The model didn’t write a usable script',
+    advice: 'Retry to go on from what has been written.',
+  },
+  'script-language': {
+    title: 'The model kept writing in the wrong language',
+    advice: 'Retry to ask for the missing part again.',
+  },
+  'speech-unusable': {
+    title: 'A line couldn’t be recorded as written',
+    advice: 'Retry to record the missing lines. The others are kept.',
+  },
+  'low-storage': {
+    title: 'Not enough free space',
+    advice: 'Generating needs 200 MB free. Delete some episodes or other files.',
+  },
+  'storage-full': {
+    title: 'This device’s storage is full',
+    advice: 'Free some space, then try again. Nothing that was saved is lost.',
+  },
+  'database-newer': {
+    title: 'Your library was saved by a newer version',
+    advice: 'Update the app to open it. Nothing has been changed.',
+  },
+  'database-corrupt': {
+    title: 'Your library was damaged',
+    advice: 'The app has started a new one. The damaged file and all your audio are still on this device.',
+  },
+  'open-elsewhere': {
+    title: 'The app is open in another tab',
+    advice: 'Use that tab, or close it and try again here.',
+  },
+  'audio-missing': {
+    title: 'This episode’s audio is missing',
+    advice: 'Its script is safe, so it can be recorded again.',
+  },
+  'playback-failed': {title: 'The audio couldn’t be played', advice: 'Press Play to try again.'},
+  'dictionary-unavailable': {
+    title: 'The dictionary couldn’t be opened',
+    advice: 'In a browser it downloads once, so it needs a connection and 55 MB of space the first time.',
+  },
+  interrupted: {
+    title: 'Interrupted',
+    advice: 'The app closed before this episode was finished. Retry goes on from where it stopped.',
+  },
+  unknown: {title: 'Something went wrong', advice: 'Try again. If it keeps happening, restart the app.'},
+};
+
+/** @type {typeof en} */
+export const ja = {
+  'pdf-too-large': {
+    title: 'このPDFは30 MBを超えています',
+    advice: '圧縮するか、必要なページだけを別のPDFに保存してください。',
+  },
+  'pdf-too-many-pages': {
+    title: 'このPDFは200ページを超えています',
+    advice: '必要な章だけを別のPDFに保存してください。',
+  },
+  'pdf-password': {
+    title: 'パスワードを解除して、もう一度お試しください',
+    advice: 'このPDFを開くにはパスワードが必要です。パスワードなしのコピーを保存してください。',
+  },
+  'pdf-too-little-text': {
+    title: 'このPDFには読み取れる文字がほとんどありません（スキャン画像ではありませんか？）',
+    advice: 'エピソードには500文字以上のテキストが必要です。',
+  },
+  'pdf-garbled': {
+    title: 'このPDFのテキストは文字化けしています',
+    advice: 'フォントに文字の情報がありません。元のファイルがあれば、PDFに書き出し直してください。',
+  },
+  'pdf-empty': {
+    title: 'このファイルは空です',
+    advice: 'ダウンロードが完了していない可能性があります。ファイルを取得し直してください。',
+  },
+  'pdf-not-pdf': {
+    title: 'このファイルはPDFではありません',
+    advice: 'Webページや別の形式の文書かもしれません。ほかのファイルを選んでください。',
+  },
+  'pdf-damaged': {title: 'このPDFは壊れています', advice: 'ダウンロードし直すか、書き出し直してください。'},
+  'pdf-unavailable': {
+    title: 'ファイルを開けませんでした',
+    advice: 'クラウド上のファイルは、先にこの端末へダウンロードしてください。',
+  },
+  'pdf-reader-failed': {
+    title: 'PDFの読み取りが途中で止まりました',
+    advice: 'ファイルを選び直すか、小さいファイルでお試しください。',
+  },
+  offline: {
+    title: '作成するにはインターネットに接続してください',
+    advice: '完成したエピソードと辞書はオフラインでも使えます。',
+  },
+  'key-missing': {title: 'OpenAIのAPIキーが必要です', advice: 'キーを追加して、もう一度お試しください。'},
+  'key-invalid': {
+    title: 'APIキーがOpenAIに拒否されました',
+    advice: 'キーを最後までコピーできているか、無効になっていないかを確認してください。',
+  },
+  quota: {
+    title: 'OpenAIアカウントの残高が不足しています',
+    advice: 'platform.openai.com の Billing で残高を追加するか上限を引き上げて、再試行してください。',
+  },
+  'rate-limit': {
+    title: 'OpenAIへのリクエストが制限されています',
+    advice: '1分ほど待ってから再試行してください。',
+  },
+  'daily-limit': {
+    title: 'OpenAIの1日の利用上限に達しました',
+    advice: '明日もう一度お試しください。録音済みの部分は残っています。',
+  },
+  'model-unavailable': {
+    title: 'このモデルは利用できません',
+    advice:
+      '提供が終了したか、アカウントに利用権限がない可能性があります。設定で別のモデルを指定して、再試行してください。',
+  },
+  unreachable: {
+    title: 'サービスに接続できませんでした',
+    advice: '通信状況とAPIキーを確認して、もう一度お試しください。',
+  },
+  timeout: {title: 'サービスからの応答がありません', advice: '通信状況を確認して、再試行してください。'},
+  'service-error': {
+    title: 'サービス側で問題が起きました',
+    advice: '多くは一時的なものです。少し待ってから再試行してください。',
+  },
+  rejected: {
+    title: 'リクエストが受け付けられませんでした',
+    advice: '設定でモデルを変更した場合は、名前を確認してください。',
+  },
+  refused: {
+    title: 'モデルがこの資料の処理を断りました',
+    advice: '再試行するか、別のページからエピソードを作成してください。',
+  },
+  'bad-response': {
+    title: 'サービスの応答を読み取れませんでした',
+    advice: 'ログインが必要なネットワークでは、先にログインしてから再試行してください。',
+  },
+  'script-unusable': {
+    title: '使える台本ができませんでした',
+    advice: '再試行すると、書き終えたところから続けます。',
+  },
+  'script-language': {
+    title: 'モデルが別の言語で台本を書きました',
+    advice: '再試行すると、足りない部分を書き直します。',
+  },
+  'speech-unusable': {
+    title: '台本どおりに録音できない行がありました',
+    advice: '再試行すると、足りない行だけを録音します。',
+  },
+  'low-storage': {
+    title: '空き容量が足りません',
+    advice: '作成には200 MBの空きが必要です。エピソードやほかのファイルを削除してください。',
+  },
+  'storage-full': {
+    title: '端末のストレージがいっぱいです',
+    advice: '空きを作ってから、もう一度お試しください。保存済みの内容は残っています。',
+  },
+  'database-newer': {
+    title: 'ライブラリは新しいバージョンで保存されています',
+    advice: 'アプリを更新すると開けます。データは変更していません。',
+  },
+  'database-corrupt': {
+    title: 'ライブラリが壊れていました',
+    advice: '新しいライブラリを作成しました。壊れたファイルと音声は、すべてこの端末に残っています。',
+  },
+  'open-elsewhere': {
+    title: 'アプリは別のタブで開かれています',
+    advice: 'そのタブを使うか、閉じてからもう一度お試しください。',
+  },
+  'audio-missing': {
+    title: 'このエピソードの音声が見つかりません',
+    advice: '台本は残っているので、録音し直せます。',
+  },
+  'playback-failed': {title: '音声を再生できませんでした', advice: 'もう一度再生ボタンを押してください。'},
+  'dictionary-unavailable': {
+    title: '辞書を開けませんでした',
+    advice: 'ブラウザでは初回にダウンロードするため、インターネット接続と55 MBの空きが必要です。',
+  },
+  interrupted: {
+    title: '中断されました',
+    advice: '完成する前にアプリが終了しました。再試行すると、止まったところから続けます。',
+  },
+  unknown: {
+    title: '問題が起きました',
+    advice: 'もう一度お試しください。続く場合は、アプリを再起動してください。',
+  },
+};

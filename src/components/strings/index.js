@@ -1,0 +1,30 @@
+/** @import {Language} from '../../api/core/types.js' */
+import {createContext, useContext} from 'react';
+import * as common from './common.js';
+import * as errors from './errors.js';
+import * as key from './key.js';
+import * as library from './library.js';
+import * as newEpisode from './newEpisode.js';
+import * as progress from './progress.js';
+import * as settings from './settings.js';
+
+/** @param {Language} language */
+const tableFor = language => ({
+  common: common[language],
+  errors: errors[language],
+  key: key[language],
+  library: library[language],
+  newEpisode: newEpisode[language],
+  progress: progress[language],
+  settings: settings[language],
+});
+
+/** @typedef {ReturnType<typeof tableFor>} Strings */
+
+const tables = {en: tableFor('en'), ja: tableFor('ja')};
+
+export const InterfaceLanguage = createContext(/** @type {Language} */ ('en'));
+
+export const useInterfaceLanguage = () => useContext(InterfaceLanguage);
+
+export const useStrings = () => tables[useInterfaceLanguage()];

@@ -1,0 +1,41 @@
+export const en = {
+  label: 'OpenAI API key',
+  add: 'Add a key',
+  change: 'Change key',
+  why: 'Episodes are written and voiced by OpenAI, on your own account. One costs roughly $0.15 to $0.70.',
+  where: 'Create one at platform.openai.com. It is sent to OpenAI and nowhere else.',
+  malformed: 'Paste the whole key. It has only letters, digits, hyphens and underscores.',
+  remember: 'Remember on this device',
+  rememberHint: 'Otherwise it is forgotten when this tab closes. Leave this off on a shared computer.',
+  save: 'Save key',
+  saved: 'Key saved',
+  isSet: 'A key is set',
+  check: 'Check key',
+  works: 'The key works.',
+  retiring: (/** @type {string} */ date) =>
+    `The key works, but OpenAI retires a model that you use on ${date}.`,
+  remove: 'Remove key',
+  dataNote:
+    'Generating sends the text of the chosen pages to OpenAI. The app asks it to store nothing, but OpenAI may keep requests for up to 30 days to monitor abuse.',
+};
+
+/** @type {typeof en} */
+export const ja = {
+  label: 'OpenAI APIキー',
+  add: 'キーを追加',
+  change: 'キーを変更',
+  why: '台本と音声は、ご自身のOpenAIアカウントで作成されます。料金の目安は1本あたり0.15〜0.70ドルです。',
+  where: 'キーは platform.openai.com で作成できます。OpenAI以外には送信されません。',
+  malformed: 'キー全体を貼り付けてください。使える文字は半角の英数字、ハイフン、アンダースコアです。',
+  remember: 'この端末に記憶する',
+  rememberHint: 'オフの場合、タブを閉じるとキーは消えます。共用のコンピュータではオフにしてください。',
+  save: 'キーを保存',
+  saved: 'キーを保存しました',
+  isSet: 'キーは設定済みです',
+  check: 'キーを確認',
+  works: 'キーは有効です。',
+  retiring: date => `キーは有効ですが、使用中のモデルは${date}に提供が終了します。`,
+  remove: 'キーを削除',
+  dataNote:
+    '作成時に、選んだページのテキストをOpenAIへ送信します。保存しないよう指定していますが、不正利用の監視のため最長30日間保持されることがあります。',
+};

@@ -1,0 +1,65 @@
+import {counted} from './format.js';
+
+export const en = {
+  title: 'Settings',
+  episodes: 'Episodes',
+  defaultLanguage: 'Default language',
+  defaultLength: 'Default length',
+  pauseOnLookup: 'Pause on lookup',
+  pauseOnLookupHint: 'Playback waits while the dictionary is open.',
+  models: 'Models',
+  textModel: 'Text model',
+  speechModel: 'Speech model',
+  modelsHint: 'Leave these empty unless OpenAI retires a model. The speech model must be a Realtime one.',
+  storage: 'Storage',
+  storageUsed: 'Storage used',
+  episodeCount: (/** @type {number} */ count) => counted(count, 'episode'),
+  deleteAll: 'Delete all episodes',
+  deleteAllTitle: 'Delete all episodes?',
+  deleteAllText: 'Every episode will be deleted from this device, with its audio and saved words.',
+  deletedAll: 'All episodes deleted',
+  aboutData: 'About data',
+  dataNotes: [
+    'Episodes, audio and saved words stay on this device. The app has no account and sends no analytics.',
+    'The PDF file itself is uploaded only if you choose to have OpenAI read a scan, and is deleted there afterwards. Web research searches for a short summary of the topic.',
+  ],
+  credits: 'Credits',
+  creditNotes: [
+    'Japanese entries come from JMdict/EDICT, the property of the Electronic Dictionary Research and Development Group (edrdg.org), used under its licence, CC BY-SA 4.0.',
+    'English entries come from JMdict/EDICT and the FreeDict English–Japanese dictionary (freedict.org, CC BY-SA 3.0), with word forms and frequencies from WordNet, © Princeton University.',
+    'PDFs are read with Mozilla’s PDF.js (Apache 2.0). Icons are from Lucide (ISC).',
+  ],
+};
+
+/** @type {typeof en} */
+export const ja = {
+  title: '設定',
+  episodes: 'エピソード',
+  defaultLanguage: '既定の言語',
+  defaultLength: '既定の長さ',
+  pauseOnLookup: '辞書を引くときに一時停止',
+  pauseOnLookupHint: '辞書を開いている間は再生を止めます。',
+  models: 'モデル',
+  textModel: 'テキストモデル',
+  speechModel: '音声モデル',
+  modelsHint:
+    'モデルの提供が終了した場合以外は、空欄のままにしてください。音声にはRealtimeモデルを指定します。',
+  storage: 'ストレージ',
+  storageUsed: '使用量',
+  episodeCount: count => `エピソード${count}本`,
+  deleteAll: 'すべてのエピソードを削除',
+  deleteAllTitle: 'すべてのエピソードを削除しますか？',
+  deleteAllText: 'すべてのエピソードとその音声、保存した単語をこの端末から削除します。',
+  deletedAll: 'すべてのエピソードを削除しました',
+  aboutData: 'データについて',
+  dataNotes: [
+    'エピソード、音声、保存した単語はこの端末だけに保存されます。アカウントはなく、利用状況も送信しません。',
+    'PDFファイルそのものを送るのは、スキャンの読み取りをOpenAIに頼んだ場合だけで、読み取り後に削除します。Webリサーチでは、テーマの短い要約を検索します。',
+  ],
+  credits: 'クレジット',
+  creditNotes: [
+    '日本語の見出し語は、Electronic Dictionary Research and Development Group（edrdg.org）のJMdict/EDICTを、そのライセンス（CC BY-SA 4.0）に従って使用しています。',
+    '英語の見出し語は、JMdict/EDICTとFreeDict英和辞書（freedict.org、CC BY-SA 3.0）に基づきます。語形と頻度はWordNet（© Princeton University）によります。',
+    'PDFの読み取りにはMozillaのPDF.js（Apache 2.0）、アイコンにはLucide（ISC）を使用しています。',
+  ],
+};

@@ -1,0 +1,33 @@
+import {View} from 'react-native';
+import {makeStyles, radius, space} from '../theme.js';
+import {Text} from './Text.js';
+
+/**
+ * A sheet of paper, with an optional heading above it.
+ * @param {{title?: string, children: import('react').ReactNode}} props
+ */
+export function Section({title, children}) {
+  const styles = useStyles();
+  return (
+    <View style={styles.section}>
+      {title !== undefined && (
+        <Text headingLevel={2} variant="heading">
+          {title}
+        </Text>
+      )}
+      <View style={styles.paper}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  section: {gap: space.sm},
+  paper: {
+    gap: space.lg,
+    padding: space.lg,
+    borderWidth: 1,
+    borderColor: colors.rule,
+    borderRadius: radius.lg,
+    backgroundColor: colors.paper,
+  },
+}));

@@ -1,0 +1,61 @@
+import {View} from 'react-native';
+import {makeStyles, radius, space, TOUCH_TARGET} from '../theme.js';
+import {Text} from './Text.js';
+import {Touchable} from './Touchable.js';
+
+/**
+ * @template {string | number} Value
+ * @typedef {{value: Value, label: string, detail?: string, disabled?: boolean}} Option
+ */
+
+/**
+ * One choice among a few. Each option's test id is `<name>-<value>`.
+ * @template {string | number} Value
+ * @param {{name: string, label: string, options: Option<Value>[], value: Value, onChange: (value: Value) => void}} props
+ */
+export function Segmented({name, label, options, value, onChange}) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map(option => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            testID={`${name}-${option.value}`}
+            role="radio"
+            aria-checked={chosen}
+            disabled={option.disabled}
+            onPress={() => onChange(option.value)}
+            style={[styles.option, chosen && styles.chosen]}
+          >
+            <Text variant="label" color={chosen ? 'onMarker' : 'ink'} style={styles.text}>
+              {option.label}
+            </Text>
+            {option.detail !== undefined && (
+              <Text variant="caption" color={chosen ? 'onMarker' : 'softInk'} style={styles.text}>
+                {option.detail}
+              </Text>
+            )}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  track: {flexDirection: 'row', borderRadius: radius.md, backgroundColor: colors.well},
+  option: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+    borderRadius: radius.md,
+  },
+  chosen: {backgroundColor: colors.marker, borderColor: colors.onMarker},
+  text: {textAlign: 'center'},
+}));

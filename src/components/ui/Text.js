@@ -1,0 +1,30 @@
+/** @import {Language} from '../../api/core/types.js' */
+/** @import {ColorName} from '../theme.js' */
+import {Text as NativeText} from 'react-native';
+import {useInterfaceLanguage} from '../strings/index.js';
+import {type, useColors} from '../theme.js';
+import {languageProps} from './languageProps';
+
+/**
+ * @typedef {object} OwnProps
+ * @property {keyof typeof type} [variant]
+ * @property {ColorName} [color]
+ * @property {Language} [language] When it may differ from the interface's.
+ * @property {1 | 2 | 3} [headingLevel] Makes it a heading for screen readers.
+ */
+
+/** @param {OwnProps & import('react').ComponentProps<typeof NativeText>} props */
+export function Text({variant = 'body', color = 'ink', language, headingLevel, style, ...rest}) {
+  const colors = useColors();
+  const interfaceLanguage = useInterfaceLanguage();
+  const marking = languageProps(language ?? interfaceLanguage);
+  const heading = headingLevel && {role: /** @type {const} */ ('heading'), 'aria-level': headingLevel};
+  return (
+    <NativeText
+      {...marking.props}
+      {...heading}
+      {...rest}
+      style={[type[variant], marking.style, {color: colors[color]}, style]}
+    />
+  );
+}

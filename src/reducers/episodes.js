@@ -1,0 +1,103 @@
+/** @import {PayloadAction} from '@reduxjs/toolkit' */
+/** @import {Episode} from '../api/core/types.js' */
+/** @import {Api, Dispatch, RootState, Thunk} from './thunk.js' */
+import {createSlice} from '@reduxjs/toolkit';
+
+/**
+ * @typedef {object} EpisodesState
+ * @property {Record<string, Episode | undefined>} byId
+ * @property {Record<string, boolean | undefined>} hasAudio For the episodes whose file has been looked at.
+ */
+
+/** @type {EpisodesState} */
+const initialState = {byId: {}, hasAudio: {}};
+
+const slice = createSlice({
+  name: 'episodes',
+  initialState,
+  reducers: {
+    /** @param {PayloadAction<Episode[]>} action */
+    episodesLoaded: (_, action) => ({
+      byId: Object.fromEntries(action.payload.map(episode => [episode.id, episode])),
+      hasAudio: {},
+    }),
+    /** @param {PayloadAction<Episode>} action */
+    episodeChanged(state, action) {
+      state.byId[action.payload.id] = action.payload;
+    },
+    /** @param {PayloadAction<string>} action */
+    episodeRemoved(state, action) {
+      delete state.byId[action.payload];
+    },
+    allEpisodesRemoved: () => initialState,
+    /** @param {PayloadAction<{id: string, hasAudio: boolean}>} action */
+    audioChecked(state, action) {
+      state.hasAudio[action.payload.id] = action.payload.hasAudio;
+    },
+  },
+});
+
+export const episodesReducer = slice.reducer;
+export const {episodesLoaded, episodeChanged, episodeRemoved, allEpisodesRemoved} = slice.actions;
+
+/**
+ * @param {Api} api
+ * @param {Dispatch} dispatch
+ */
+export function connectEpisodes(api, dispatch) {
+  api.library.subscribe(event => {
+    if (event.type === 'episodeChanged') {
+      dispatch(episodeChanged(event.episode));
+    } else if (event.type === 'episodeRemoved') {
+      dispatch(episodeRemoved(event.episodeId));
+    } else if (event.type === 'allEpisodesRemoved') {
+      dispatch(allEpisodesRemoved());
+    }
+  });
+}
+
+/**
+ * @param {Pick<Episode, 'id' | 'durationSec'>} episode
+ * @returns {Thunk}
+ */
+export const checkAudio = episode => async (dispatch, _, api) => {
+  dispatch(
+    slice.actions.audioChecked({id: episode.id, hasAudio: await api.library.storage.hasAudio(episode)}),
+  );
+};
+
+/** @type {(id: string, title: string) => Thunk} */
+export const renameEpisode = (id, title) => (_, __, api) => api.library.episodes.update(id, {title});
+
+/** @type {(id: string) => Thunk} */
+export const deleteEpisode = id => (_, __, api) => api.deleteEpisode(id);
+
+/** @type {() => Thunk} */
+export const deleteAllEpisodes = () => (_, __, api) => api.deleteAllEpisodes();
+
+/** @type {(id: string) => Thunk} */
+export const cancelEpisode = id => (_, __, api) => api.generation.cancel(id);
+
+/** @type {(request: {id: string, skipResearch?: boolean}) => Thunk} */
+export const retryEpisode =
+  ({id, skipResearch}) =>
+  (_, __, api) =>
+    api.generation.retry(id, {skipResearch});
+
+/** @type {(id: string) => Thunk<Promise<number>>} */
+export const countSavedWords = id => (_, __, api) => api.savedWords.countFor(id);
+
+/** @type {() => Thunk<Promise<number>>} */
+export const measureStorage = () => (_, __, api) => api.library.storage.bytesUsed();
+
+/**
+ * @param {RootState} state
+ * @param {string} id
+ */
+export const selectEpisode = (state, id) => state.episodes.byId[id];
+
+/**
+ * @param {RootState} state
+ * @param {string} id
+ */
+export const selectHasAudio = (state, id) => state.episodes.hasAudio[id];

@@ -1,0 +1,10 @@
+/** Builds dist/static for a static host or, with --local, dist/local for the local server and its demo. */
+import {parseArgs} from 'node:util';
+import {buildSite} from './site/build.js';
+import {inProject} from './site/viteConfig.js';
+
+const {local = false} = parseArgs({options: {local: {type: 'boolean'}}}).values;
+const folder = local ? 'dist/local' : 'dist/static';
+
+await buildSite({outDir: inProject(folder), demo: local, serviceUrl: process.env.SERVICE_URL});
+console.error(`Built ${folder}`);

@@ -1,0 +1,33 @@
+import {fileURLToPath} from 'node:url';
+import react from '@vitejs/plugin-react';
+
+export const inProject = (/** @type {string} */ file) =>
+  fileURLToPath(new URL(`../../${file}`, import.meta.url));
+
+const EXTENSIONS = ['.mjs', '.js', '.ts', '.jsx', '.tsx'];
+
+/**
+ * How React Native source is bundled for a browser.
+ * @returns {import('vite').InlineConfig}
+ */
+export const reactNativeWebConfig = () => ({
+  configFile: false,
+  envDir: false,
+  logLevel: 'warn',
+  // Relative addresses let a static host serve the site under any path.
+  base: './',
+  publicDir: inProject('.cache/assets'),
+  plugins: [react()],
+  resolve: {
+    extensions: [...EXTENSIONS.map(extension => `.web${extension}`), ...EXTENSIONS, '.json'],
+    alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
+  },
+  define: {__DEV__: 'false', global: 'globalThis'},
+  worker: {format: 'es'},
+  build: {
+    emptyOutDir: true,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: 2000,
+    rolldownOptions: {moduleTypes: {'.js': 'jsx'}},
+  },
+});
