@@ -15,7 +15,7 @@ if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== lockHash()) {
   const command = existsSync(inProject('node_modules')) ? 'install' : 'ci';
   console.error('Installing packages…');
   // Standard input and output belong to the command that follows, which may be a probe.
-  const {status} = spawnSync(`npm ${command} --include=dev --loglevel=error`, {
+  const {status} = spawnSync(`npm ${command} --include=dev --global=false --dry-run=false --loglevel=error`, {
     cwd: inProject('.'),
     shell: true,
     stdio: ['ignore', 2, 2],

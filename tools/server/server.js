@@ -43,8 +43,10 @@ export async function startServer({siteFolder, port}) {
   );
   await once(server.listen(port, LOOPBACK), 'listening');
 
+  const bound = /** @type {import('node:net').AddressInfo} */ (server.address());
+
   return {
-    url: `http://${LOOPBACK}:${/** @type {import('node:net').AddressInfo} */ (server.address()).port}/`,
+    url: `http://${bound.address}:${bound.port}/`,
     async close() {
       await demo.close();
       server.close().closeAllConnections();

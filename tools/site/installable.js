@@ -1,11 +1,29 @@
+import {readFileSync} from 'node:fs';
 import {VitePWA} from 'vite-plugin-pwa';
+import {inProject} from './viteConfig.js';
 
 const NAME = 'PDF to Podcast';
+const ICON = 'icon.png';
+
+/**
+ * The home screen gets the same picture as on a tablet.
+ * @returns {import('vite').Plugin}
+ */
+const homeScreenIcon = () => ({
+  name: 'home-screen-icon',
+  transformIndexHtml: () => [{tag: 'link', attrs: {rel: 'apple-touch-icon', href: `./${ICON}`}}],
+  generateBundle() {
+    const source = readFileSync(inProject('ios/PDFtoPodcast/Images.xcassets/AppIcon.appiconset/icon.png'));
+    this.emitFile({type: 'asset', fileName: ICON, source});
+  },
+});
 
 /** The plugins that let the site install to a home screen and start offline. */
-export const installableSite = () =>
+export const installableSite = () => [
+  homeScreenIcon(),
   VitePWA({
     injectRegister: false,
+    includeManifestIcons: false,
     manifest: {
       name: NAME,
       short_name: NAME,
@@ -13,6 +31,12 @@ export const installableSite = () =>
       display: 'standalone',
       background_color: '#F6F8FB',
       theme_color: '#F6F8FB',
+      icons: ['any', 'maskable'].map(purpose => ({
+        src: ICON,
+        sizes: '1024x1024',
+        type: 'image/png',
+        purpose,
+      })),
     },
     workbox: {
       // The dictionary is left out: the app keeps its own copy, which SQLite can read.
@@ -20,4 +44,5 @@ export const installableSite = () =>
       maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
       clientsClaim: true,
     },
-  });
+  }),
+];

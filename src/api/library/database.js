@@ -27,15 +27,24 @@ async function openAndMigrate(sqlite) {
   try {
     await sql.query('PRAGMA foreign_keys = ON');
     await migrate(sql);
-    // Launch reads this table anyway. Checking the others would slow it by the size of the library.
-    const [{quick_check: verdict}] = await sql.query('PRAGMA quick_check(episodes)');
-    if (verdict !== 'ok') {
-      throw new Error('SQLITE_CORRUPT');
-    }
+    await checkLaunchTables(sql);
     return sql;
   } catch (error) {
     await sql.close();
     throw error;
+  }
+}
+
+/**
+ * Damage to these would stop every launch. Checking the others would slow launch by the size of the library.
+ * @param {Sql} sql
+ */
+async function checkLaunchTables(sql) {
+  for (const table of ['episodes', 'settings', 'pendingRemovals']) {
+    const [{quick_check: verdict}] = await sql.query(`PRAGMA quick_check(${table})`);
+    if (verdict !== 'ok') {
+      throw new Error('SQLITE_CORRUPT');
+    }
   }
 }
 

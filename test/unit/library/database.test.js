@@ -1,0 +1,119 @@
+import assert from 'node:assert/strict';
+import {existsSync, readdirSync, readFileSync, writeFileSync} from 'node:fs';
+import path from 'node:path';
+import {test} from 'node:test';
+import {createLibrary} from '../../../src/api/library/index.js';
+import {MIGRATIONS} from '../../../src/api/library/migrations.js';
+import {episodeFolder, joinedAudioPath} from '../../../src/api/library/paths.js';
+import {createNodePlatform} from '../../platform/index.js';
+import {anEpisode} from '../../support/episodes.js';
+import {tempFolder} from '../../support/tempFolder.js';
+
+async function launch(folder) {
+  const platform = createNodePlatform(folder);
+  const library = createLibrary(platform);
+  return {platform, library, opening: await library.open()};
+}
+
+/** A closed library holding one episode with audio. */
+async function closedLibrary(t, overrides) {
+  const folder = tempFolder(t);
+  const {platform, library} = await launch(folder);
+  const episode = anEpisode(overrides);
+  await library.episodes.add(episode);
+  await platform.files.write(joinedAudioPath(episode.id), [btoa('sound')]);
+  await library.sql.close();
+  const audio = () => readFileSync(path.join(folder, joinedAudioPath(episode.id)), 'utf8');
+  return {folder, episode, audio, file: path.join(folder, 'library.sqlite')};
+}
+
+test('an episode comes back as it was stored, whatever its title holds', async t => {
+  const {folder, episode} = await closedLibrary(t, {
+    title: `𠮷'); DROP TABLE episodes; -- <b>"?"`,
+    pageRange: null,
+  });
+  const {library} = await launch(folder);
+  assert.deepEqual(await library.episodes.list(), [episode]);
+});
+
+test('an episode that was generating is Interrupted at the next launch', async t => {
+  const {folder, episode} = await closedLibrary(t, {status: 'generating', step: 'audio'});
+  const {library} = await launch(folder);
+  assert.deepEqual(await library.episodes.get(episode.id), {
+    ...episode,
+    status: 'failed',
+    failure: {code: 'interrupted'},
+  });
+});
+
+test('a database from a newer version is refused and left as it is', async t => {
+  const {folder, file, audio} = await closedLibrary(t);
+  const {library} = await launch(folder);
+  await library.sql.query(`PRAGMA user_version = ${MIGRATIONS.length + 1}`);
+  await library.sql.close();
+  const before = readFileSync(file);
+
+  await assert.rejects(launch(folder), {code: 'database-newer'});
+  assert.deepEqual(readFileSync(file), before);
+  assert.equal(audio(), 'sound');
+});
+
+const PAGE = 4096;
+const DAMAGE = {
+  'its header': bytes => bytes.fill('x', 0, 100),
+  'its episodes': bytes => bytes.fill('x', PAGE, 2 * PAGE),
+  'everything past the first page': bytes => bytes.fill(0, PAGE),
+  'its end': bytes => bytes.subarray(0, 3 * PAGE),
+  'only its last table': bytes => bytes.fill('x', bytes.length - 2 * PAGE),
+};
+for (const [where, damage] of Object.entries(DAMAGE)) {
+  test(`a database that lost ${where} is kept aside and reported, and the audio stays`, async t => {
+    const {folder, file, audio} = await closedLibrary(t);
+    const damaged = damage(readFileSync(file));
+    writeFileSync(file, damaged);
+
+    const {library, opening} = await launch(folder);
+    assert.deepEqual(opening, {replacedCorrupt: true});
+    assert.deepEqual(await library.episodes.list(), []);
+    const keptAside = readdirSync(folder).find(name => name.includes('corrupt'));
+    assert.deepEqual(readFileSync(path.join(folder, keptAside)), damaged);
+
+    await library.sql.close();
+    await launch(folder);
+    assert.equal(audio(), 'sound');
+  });
+}
+
+test('a failed migration leaves the version and the tables as they were', async t => {
+  const {folder, episode} = await closedLibrary(t);
+  MIGRATIONS.push(['DELETE FROM episodes', 'NOT SQL']);
+  await assert.rejects(launch(folder), /syntax error/).finally(() => MIGRATIONS.pop());
+
+  const {library} = await launch(folder);
+  assert.deepEqual(await library.episodes.list(), [episode]);
+});
+
+test('a delete whose files could not be removed is finished at the next launch', async t => {
+  const {folder, episode} = await closedLibrary(t);
+  const {platform, library} = await launch(folder);
+  platform.files.remove = () => Promise.reject(new Error('busy'));
+  await assert.rejects(library.episodes.remove(episode.id), /busy/);
+  await library.sql.close();
+  assert.equal(existsSync(path.join(folder, episodeFolder(episode.id))), true);
+
+  await launch(folder);
+  assert.equal(existsSync(path.join(folder, episodeFolder(episode.id))), false);
+});
+
+test('the tick needs the audio at its expected size', async t => {
+  const {platform, library} = await launch(tempFolder(t));
+  const episode = anEpisode({durationSec: 0.001});
+  const writeBytes = count => platform.files.write(joinedAudioPath(episode.id), [btoa('x'.repeat(count))]);
+
+  assert.equal(await library.storage.hasAudio(episode), false);
+  await writeBytes(44 + 47);
+  assert.equal(await library.storage.hasAudio(episode), false);
+  await writeBytes(44 + 48);
+  assert.equal(await library.storage.hasAudio(episode), true);
+  assert.equal(await library.storage.bytesUsed(), 92);
+});
