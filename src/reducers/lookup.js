@@ -41,20 +41,23 @@ const {reducer, actions} = createSlice({
   name: 'lookup',
   initialState: CLOSED,
   reducers: {
-    /** @param {PayloadAction<{tap: Tap, pausedPlayback: boolean}>} action */
-    tapped(state, {payload}) {
+    tapped(state, /** @type {PayloadAction<{tap: Tap, pausedPlayback: boolean}>} */ {payload}) {
       state.tap = payload.tap;
       state.failure = null;
       state.pausedPlayback ||= payload.pausedPlayback;
     },
-    /** @param {PayloadAction<Pick<LookupState, 'answer' | 'saved'>>} action */
-    answered: (state, {payload}) => ({...state, ...payload, chosen: 0}),
-    /** @param {PayloadAction<Failure>} action */
-    failed: (state, {payload}) => ({...state, answer: null, failure: payload}),
-    /** @param {PayloadAction<number>} action */
-    matchChosen: (state, {payload}) => ({...state, chosen: payload}),
-    /** @param {PayloadAction<SavedKey[]>} action */
-    wordSaved: (state, {payload}) => ({...state, saved: payload}),
+    answered: (state, /** @type {PayloadAction<Pick<LookupState, 'answer' | 'saved'>>} */ {payload}) => ({
+      ...state,
+      ...payload,
+      chosen: 0,
+    }),
+    failed: (state, /** @type {PayloadAction<Failure>} */ {payload}) => ({
+      ...state,
+      answer: null,
+      failure: payload,
+    }),
+    matchChosen: (state, /** @type {PayloadAction<number>} */ {payload}) => ({...state, chosen: payload}),
+    wordSaved: (state, /** @type {PayloadAction<SavedKey[]>} */ {payload}) => ({...state, saved: payload}),
     lookupDismissed: () => CLOSED,
   },
   extraReducers: builder =>

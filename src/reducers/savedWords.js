@@ -24,12 +24,13 @@ const {reducer, actions} = createSlice({
   name: 'savedWords',
   initialState: /** @type {SavedWordsState} */ ({words: null, failure: null}),
   reducers: {
-    /** @param {PayloadAction<SavedWord[]>} action */
-    loaded: (_, {payload}) => ({words: freeze(payload), failure: null}),
-    /** @param {PayloadAction<Failure>} action */
-    loadFailed: (_, {payload}) => ({words: null, failure: payload}),
-    /** @param {PayloadAction<string>} action */
-    savedWordRemoved: (state, {payload}) => without(state, ({id}) => id === payload),
+    loaded: (_, /** @type {PayloadAction<SavedWord[]>} */ {payload}) => ({
+      words: freeze(payload),
+      failure: null,
+    }),
+    loadFailed: (_, /** @type {PayloadAction<Failure>} */ {payload}) => ({words: null, failure: payload}),
+    savedWordRemoved: (state, /** @type {PayloadAction<string>} */ {payload}) =>
+      without(state, ({id}) => id === payload),
   },
   extraReducers: builder =>
     builder

@@ -1,21 +1,27 @@
 /** @import {Language} from '../../api/core/types.js' */
 import {createContext, useContext} from 'react';
 import * as common from './common.js';
+import * as dictionary from './dictionary.js';
 import * as errors from './errors.js';
 import * as key from './key.js';
 import * as library from './library.js';
 import * as newEpisode from './newEpisode.js';
+import * as player from './player.js';
 import * as progress from './progress.js';
+import * as savedWords from './savedWords.js';
 import * as settings from './settings.js';
 
 /** @param {Language} language */
 const tableFor = language => ({
   common: common[language],
+  dictionary: dictionary[language],
   errors: errors[language],
   key: key[language],
   library: library[language],
   newEpisode: newEpisode[language],
+  player: player[language],
   progress: progress[language],
+  savedWords: savedWords[language],
   settings: settings[language],
 });
 

@@ -3,8 +3,8 @@
 /** @import {EnglishForm} from '../store.js' */
 /** @import {Token} from './tokens.js' */
 
-/** @typedef {'noun' | 'adjective' | 'adverb' | 'base' | 'thirdPerson' | 'past' | 'participle' | 'ing' | 'other'} Use */
-/** @typedef {[words: Set<string>, costs: Partial<Record<Use, number>>]} Cue */
+/** @typedef {'noun' | 'adjective' | 'adverb' | 'base' | 'thirdPerson' | 'past' | 'participle' | 'ing' | 'other'} Slot */
+/** @typedef {[words: Set<string>, costs: Partial<Record<Slot, number>>]} Cue */
 
 const oneOf = (/** @type {string} */ words) => new Set(words.split(' '));
 
@@ -41,28 +41,19 @@ const TRANSPARENT = oneOf(
   'not also never always often just still then now only already actually usually even',
 );
 
-/** @type {(form: EnglishForm) => Use} */
-function useOf({partOfSpeech, inflection}) {
-  switch (partOfSpeech) {
-    case 'noun':
-    case 'properNoun':
-      return 'noun';
-    case 'adjective':
-      return inflection === 'adverbial' ? 'adverb' : 'adjective';
-    case 'adverb':
-      return 'adverb';
-    case 'verb':
-      return inflection === 'thirdPerson' || inflection === 'past'
-        ? inflection
-        : inflection === 'pastParticiple'
-          ? 'participle'
-          : inflection === 'ingForm'
-            ? 'ing'
-            : 'base';
-    default:
-      return 'other';
-  }
-}
+/** By inflection, or else by part of speech. @type {Partial<Record<string, Slot>>} */
+const SLOTS = {
+  thirdPerson: 'thirdPerson',
+  past: 'past',
+  pastParticiple: 'participle',
+  ingForm: 'ing',
+  adverbial: 'adverb',
+  verb: 'base',
+  noun: 'noun',
+  properNoun: 'noun',
+  adjective: 'adjective',
+  adverb: 'adverb',
+};
 
 /**
  * The word that counts in a token: "n't" leaves its verb, "we've" is "'ve", and a possessive is like "its".
@@ -87,7 +78,8 @@ export function contextCost(form, tokens, {first, last}) {
   }
   const before = start > 0 && tokens[start].gap === 'space' ? cueWord(tokens[start - 1]) : '';
   const after = tokens[last + 1]?.gap === 'space' ? tokens[last + 1].base : '';
+  const slot = SLOTS[form.inflection] ?? SLOTS[form.partOfSpeech] ?? 'other';
   const costIn = (/** @type {Cue[]} */ cues, /** @type {string} */ word) =>
-    cues.find(([words]) => words.has(word))?.[1][useOf(form)] ?? 0;
+    cues.find(([words]) => words.has(word))?.[1][slot] ?? 0;
   return costIn(BEFORE, before) + costIn(AFTER, after);
 }

@@ -7,29 +7,14 @@
 /** @import {Role} from './links.js' */
 
 /**
- * @typedef {keyof typeof GODAN_ROWS | 'ichidan' | 'suru' | 'zuru' | 'kuru' | 'kuruKanji' | 'iAdjective'
+ * @typedef {'u' | 'ku' | 'gu' | 'su' | 'tsu' | 'nu' | 'bu' | 'mu' | 'ru' | 'iku' | 'tou' | 'nasaru'} Godan
+ * @typedef {Godan | 'ichidan' | 'suru' | 'zuru' | 'kuru' | 'kuruKanji' | 'iAdjective'
  *   | 'negative' | 'continuative' | 'polite' | 'beforeTe' | 'beforeDe' | 'te' | 'clipped'} Paradigm
  * @typedef {[kana: string, next: Paradigm | Role, inflections?: Inflection[], cost?: number]} Step
  * @typedef {{end: number, role: Role, inflections: Inflection[], cost: number}} Ending
  */
 
-/** The a, i, u, e and o endings, then the sound before て or で. */
-export const GODAN_ROWS = {
-  u: 'わいうえおって',
-  ku: 'かきくけこいて',
-  gu: 'がぎぐげごいで',
-  su: 'さしすせそして',
-  tsu: 'たちつてとって',
-  nu: 'なにぬねのんで',
-  bu: 'ばびぶべぼんで',
-  mu: 'まみむめもんで',
-  ru: 'らりるれろって',
-  iku: 'かきくけこって',
-  tou: 'わいうえおうて',
-  nasaru: 'らいるれろって',
-};
-
-/** @type {(row: string) => Step[]} */
+/** From the a, i, u, e and o endings, then the sound before て or で. @type {(row: string) => Step[]} */
 const godan = ([a, i, u, e, o, sound, te]) => [
   [u, 'predicate'],
   [a, 'negative'],
@@ -66,8 +51,20 @@ const kuru = (ko, ki, ku) => [
   [`${ko}させ`, 'ichidan', ['causative'], 5],
 ];
 
-const PARADIGMS = /** @type {Record<Paradigm, Step[]>} */ ({
-  ...Object.fromEntries(Object.entries(GODAN_ROWS).map(([name, row]) => [name, godan(row)])),
+/** @type {Record<Paradigm, Step[]>} */
+const PARADIGMS = {
+  u: godan('わいうえおって'),
+  ku: godan('かきくけこいて'),
+  gu: godan('がぎぐげごいで'),
+  su: godan('さしすせそして'),
+  tsu: godan('たちつてとって'),
+  nu: godan('なにぬねのんで'),
+  bu: godan('ばびぶべぼんで'),
+  mu: godan('まみむめもんで'),
+  ru: godan('らりるれろって'),
+  iku: godan('かきくけこって'),
+  tou: godan('わいうえおうて'),
+  nasaru: godan('らいるれろって'),
   ichidan: [
     ['る', 'predicate'],
     ['', 'negative'],
@@ -165,7 +162,7 @@ const PARADIGMS = /** @type {Record<Paradigm, Step[]>} */ ({
     ['た', 'predicate', ['past']],
     ['て', 'clause', ['teForm']],
   ],
-});
+};
 
 /** @type {(kind: Paradigm | Role) => kind is Paradigm} */
 export const isParadigm = kind => kind in PARADIGMS;

@@ -1,13 +1,12 @@
 /** Keeps a copy of the dictionary in the origin's private file system, and answers queries on it. */
 
 /** @import {Database, SAHPoolUtil} from '@sqlite.org/sqlite-wasm' */
-/** @import {Row, SqlValue} from '../sqlite/port.js' */
+/** @import {SqlValue} from '../sqlite/port.js' */
 /** @import {Manifest} from './port.js' */
-import loadSqlite from '@sqlite.org/sqlite-wasm';
+import {expose} from 'comlink';
+import {openPool, selectRows} from '../sqlite/wasm.web.js';
 
-/** @typedef {{manifestUrl: string} | {sql: string, params: SqlValue[]}} Request */
-/** @typedef {{rows: Row[]} | {error: string}} Reply */
-
+const POOL = 'dictionary';
 const MANIFEST_TIMEOUT_MS = 4000;
 const STALLED_DOWNLOAD_MS = 60_000;
 
@@ -65,31 +64,27 @@ async function update(pool, manifestUrl) {
   return name;
 }
 
-/** @param {string} manifestUrl */
-async function open(manifestUrl) {
-  // Held for the worker's life. After a reload, the last page's worker may still have the pool's files.
-  await new Promise(granted => navigator.locks.request('dictionary', () => new Promise(granted)));
-  const sqlite = await loadSqlite();
-  const pool = await sqlite.installOpfsSAHPoolVfs({name: 'dictionary', initialCapacity: 2});
-  const name = await update(pool, manifestUrl).catch(error => {
-    // Offline, the copy from an earlier visit will do.
-    const [earlier] = pool.getFileNames();
-    return earlier ?? Promise.reject(error);
-  });
-  db = new sqlite.oo1.DB({filename: name, flags: 'r', vfs: pool.vfsName});
-}
+const dictionary = {
+  /** @param {string} manifestUrl */
+  async open(manifestUrl) {
+    // Held for the worker's life. After a reload, the last page's worker takes a moment to let go.
+    await new Promise(granted => navigator.locks.request(POOL, () => new Promise(granted)));
+    const pool = await openPool(POOL);
+    const name = await update(pool, manifestUrl).catch(error => {
+      // Offline, the copy from an earlier visit will do.
+      const [earlier] = pool.getFileNames();
+      return earlier ?? Promise.reject(error);
+    });
+    db = new pool.OpfsSAHPoolDb(name);
+  },
 
-/** @param {Request} request */
-async function answer(request) {
-  if ('manifestUrl' in request) {
-    await open(request.manifestUrl);
-    return [];
-  }
-  return db.selectObjects(request.sql, request.params);
-}
+  /**
+   * @param {string} sql
+   * @param {SqlValue[]} [params]
+   */
+  query: (sql, params) => selectRows(db, sql, params),
+};
 
-self.onmessage = (/** @type {MessageEvent<Request>} */ {data, ports: [port]}) =>
-  answer(data).then(
-    rows => port.postMessage({rows}),
-    error => port.postMessage({error: String(error)}),
-  );
+expose(dictionary);
+
+/** @typedef {typeof dictionary} DictionaryWorker */

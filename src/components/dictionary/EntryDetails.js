@@ -1,0 +1,85 @@
+/** @import {Match} from '../../api/core/words.js' */
+import {View} from 'react-native';
+import {glossLanguage, joinGlosses} from '../../api/core/words.js';
+import {useStrings} from '../strings/index.js';
+import {makeStyles, radius, space} from '../theme.js';
+import {Text} from '../ui/Text.js';
+
+/**
+ * How the text inflects an entry, then its senses under their parts of speech.
+ * @param {{match: Match, text: string}} props
+ */
+export function EntryDetails({match: {entry, inflections, start, end}, text}) {
+  const styles = useStyles();
+  const t = useStrings().dictionary;
+  const {language, headword, spellings, readings, senses} = entry;
+  const labels = senses.map(({partsOfSpeech}) =>
+    partsOfSpeech.map(part => t.partsOfSpeech[part]).join(t.listSeparator),
+  );
+  const otherForms = [...spellings, ...readings.slice(1)].filter(form => form !== headword);
+
+  return (
+    <>
+      {inflections.length > 0 && (
+        <View testID="inflection" style={styles.inflection}>
+          <Text variant="label" language={language} style={styles.words}>
+            {`${headword} → ${text.slice(start, end)}`}
+          </Text>
+          <Text variant="caption" color="softInk" style={styles.words}>
+            {inflections.map(step => t.inflections[step]).join(' + ')}
+          </Text>
+        </View>
+      )}
+      <View testID="senses" style={styles.senses}>
+        {senses.map(({glosses}, index) => (
+          <View key={index}>
+            {labels[index] !== labels[index - 1] && (
+              <Text variant="tag" color="link" style={[styles.label, index > 0 && styles.laterLabel]}>
+                {labels[index]}
+              </Text>
+            )}
+            <View style={styles.sense}>
+              {senses.length > 1 && (
+                <Text variant="caption" color="softInk" style={styles.number}>
+                  {index + 1}
+                </Text>
+              )}
+              <Text language={glossLanguage(language)} selectable style={styles.words}>
+                {joinGlosses(glosses, language)}
+              </Text>
+            </View>
+          </View>
+        ))}
+      </View>
+      {otherForms.length > 0 && (
+        <Text variant="caption" color="softInk">
+          {`${t.alsoWritten}  `}
+          <Text variant="caption" color="softInk" language={language}>
+            {otherForms.join('、')}
+          </Text>
+        </Text>
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  inflection: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.sm,
+    backgroundColor: colors.well,
+  },
+  senses: {gap: space.xs},
+  label: {marginBottom: space.xs},
+  laterLabel: {marginTop: space.sm},
+  sense: {flexDirection: 'row', alignItems: 'baseline'},
+  number: {minWidth: 22, fontVariant: ['tabular-nums']},
+  words: {flexShrink: 1},
+}));
