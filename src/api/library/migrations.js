@@ -51,6 +51,8 @@ export const MIGRATIONS = [
       kind TEXT NOT NULL,
       title TEXT NOT NULL,
       pages TEXT NOT NULL,
+      keyPoints TEXT NOT NULL DEFAULT '[]',
+      targetSec REAL NOT NULL DEFAULT 0,
       complete INTEGER NOT NULL,
       PRIMARY KEY (episodeId, position)
     )`,

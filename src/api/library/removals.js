@@ -8,10 +8,17 @@
  * @param {Files} files
  */
 export function createRemovals(sql, files) {
+  /**
+   * Goes in the batch that takes a scheduled path into use.
+   * @param {string} path
+   * @returns {Statement}
+   */
+  const unschedule = path => ['DELETE FROM pendingRemovals WHERE path = ?', [path]];
+
   /** @param {string} path */
   async function finish(path) {
     await files.remove(path);
-    await sql.batch([['DELETE FROM pendingRemovals WHERE path = ?', [path]]]);
+    await sql.batch([unschedule(path)]);
   }
 
   return {
@@ -22,10 +29,13 @@ export function createRemovals(sql, files) {
      */
     schedule: path => ['INSERT OR IGNORE INTO pendingRemovals (path) VALUES (?)', [path]],
 
+    unschedule,
     finish,
 
-    async finishAll() {
-      for (const {path} of await sql.query('SELECT path FROM pendingRemovals')) {
+    /** @param {string} [folder] Leaves what is outside it. */
+    async finishAll(folder = '') {
+      const due = await sql.query('SELECT path FROM pendingRemovals WHERE instr(path, ?) = 1', [folder]);
+      for (const {path} of due) {
         await finish(path);
       }
     },

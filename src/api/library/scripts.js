@@ -1,30 +1,51 @@
 /** @import {Chapter, Line, ResearchSource, Script} from '../core/types.js' */
 /** @import {Sql} from '../platform/sqlite/port.js' */
 import {layOutSegments} from '../core/timeline.js';
-import {Table} from './table.js';
+import {chapterTable, lineTable, pageTable, sourceTable} from './scriptTables.js';
 
-/** @type {Table<Chapter>} */
-const chapterTable = new Table('chapters', {json: ['pages'], flags: ['complete']});
-/** @type {Table<Line>} */
-const lineTable = new Table('segments', {json: ['pages', 'sourceIds']});
-/** @type {Table<ResearchSource>} */
-const sourceTable = new Table('researchSources');
+/**
+ * The script as it is shown. A chapter that ended without a line is left out.
+ * @param {{chapters: Chapter[], lines: Line[], sources: ResearchSource[]}} stored
+ * @returns {Script}
+ */
+export const toScript = ({chapters, lines, sources}) => ({
+  chapters: chapters
+    .filter(({position, complete}) => !complete || lines.some(line => line.chapter === position))
+    .map(({position, kind, title, pages, complete}) => ({position, kind, title, pages, complete})),
+  segments: layOutSegments(chapters, lines),
+  sources,
+});
 
 /** @param {Sql} sql */
 export function createScripts(sql) {
+  /**
+   * @template {object} Fields
+   * @param {import('./table.js').Table<Fields>} table
+   * @param {string} episodeId
+   * @param {string} order
+   */
+  async function select(table, episodeId, order) {
+    const rows = await sql.query(`SELECT * FROM ${table.name} WHERE episodeId = ? ORDER BY ${order}`, [
+      episodeId,
+    ]);
+    return rows.map(({episodeId: _, ...row}) => table.read(row));
+  }
+
+  /** @param {string} episodeId */
+  const readStored = async episodeId => ({
+    // Chapters first: one that is complete by then has all its lines in the next query.
+    chapters: await select(chapterTable, episodeId, 'position'),
+    lines: await select(lineTable, episodeId, 'chapter, line'),
+    sources: await select(sourceTable, episodeId, 'id'),
+  });
+
   return {
-    /**
-     * @param {string} episodeId
-     * @returns {Promise<Script>}
-     */
-    async read(episodeId) {
-      // Chapters first: one that is complete by then has all its lines in the next query.
-      const select = (/** @type {string} */ table, /** @type {string} */ order) =>
-        sql.query(`SELECT * FROM ${table} WHERE episodeId = ? ORDER BY ${order}`, [episodeId]);
-      const chapters = (await select('chapters', 'position')).map(chapterTable.read);
-      const lines = (await select('segments', 'chapter, line')).map(lineTable.read);
-      const sources = (await select('researchSources', 'id')).map(sourceTable.read);
-      return {chapters, segments: layOutSegments(chapters, lines), sources};
-    },
+    readStored,
+
+    /** @param {string} episodeId */
+    read: async episodeId => toScript(await readStored(episodeId)),
+
+    /** @param {string} episodeId */
+    readPages: episodeId => select(pageTable, episodeId, 'page'),
   };
 }

@@ -1,0 +1,53 @@
+/** @import {Language} from '../core/types.js' */
+/** @import {Take} from '../openai/speechSocket.js' */
+import {distance} from 'fastest-levenshtein';
+import {BYTES_PER_SECOND} from '../core/audioFormat.js';
+import {nominalSeconds} from './length.js';
+import {countBytes, hasSound} from './wav.js';
+
+/** A take at least this faithful is the line reworded. Below it, the voice said something else. */
+export const NEAR_MISS = 0.7;
+
+// Against the nominal pace. A brisk reader stays above the first, and one who spells out numbers below the second.
+const SHORTEST = 0.55;
+const LONGEST = 3;
+const SLACK_SEC = 3;
+
+/** @param {string} text */
+const fold = text =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
+
+/**
+ * How faithful a take is to its line: 1 for word for word, and 0 for audio that cannot be used.
+ * @param {Take} take
+ * @param {string} line
+ * @param {Language} language
+ */
+export function fidelityOf(take, line, language) {
+  if (!take.finished || !hasPlausibleLength(take, language) || !hasSound(take.audio)) {
+    return 0;
+  }
+  const [asked, said] = [fold(line), fold(take.transcript)];
+  if (asked === said) {
+    return 1;
+  }
+  // Even a brief answer, such as a "Yes" after the question, is no rewording.
+  const answered = /[?？]\s*$/.test(line) && /[?？]\s*[\p{L}\p{N}][^?？]*$/u.test(take.transcript);
+  return answered ? 0 : 1 - distance(asked, said) / Math.max(asked.length, said.length);
+}
+
+/**
+ * @param {Take} take
+ * @param {Language} language
+ */
+function hasPlausibleLength({audio, transcript}, language) {
+  const seconds = countBytes(audio) / BYTES_PER_SECOND;
+  // In Japanese, a word in Latin letters is said much faster than as many kana.
+  const least = nominalSeconds(transcript.replace(/[a-z]+/gi, 'x'), language) * SHORTEST;
+  const most =
+    nominalSeconds(transcript.replace(/\p{Script=Han}|\d/gu, '$& '), language) * LONGEST + SLACK_SEC;
+  return seconds >= least && seconds <= most;
+}

@@ -1,0 +1,39 @@
+/** @import {Chapter, Line, ResearchSource, SourcePage} from '../core/types.js' */
+/** @import {Statement} from '../platform/sqlite/port.js' */
+import {Table} from './table.js';
+
+/** @typedef {{title: string, keyPoints: string[], pages: number[]}} ChapterOutline */
+
+/**
+ * A chapter with what its writer needs: what to say, and for how long.
+ * @typedef {Chapter & ChapterOutline & {targetSec: number}} PlannedChapter
+ */
+
+/** @type {Table<PlannedChapter>} */
+export const chapterTable = new Table('chapters', {json: ['pages', 'keyPoints'], flags: ['complete']});
+/** @type {Table<Line>} */
+export const lineTable = new Table('segments', {json: ['pages', 'sourceIds']});
+/** @type {Table<ResearchSource>} */
+export const sourceTable = new Table('researchSources');
+/** @type {Table<SourcePage>} */
+export const pageTable = new Table('sourcePages');
+
+/**
+ * @param {string} episodeId
+ * @param {SourcePage[]} pages
+ */
+export const insertPages = (episodeId, pages) => pages.map(page => pageTable.insert({episodeId, ...page}));
+
+/**
+ * @param {string} episodeId
+ * @param {ResearchSource[]} sources
+ */
+export const insertSources = (episodeId, sources) =>
+  sources.map(source => sourceTable.insert({episodeId, ...source}));
+
+/**
+ * Marks every line of an episode as not yet recorded.
+ * @param {string} episodeId
+ * @returns {Statement}
+ */
+export const forgetRecordings = episodeId => lineTable.update({episodeId}, {audioBytes: null});

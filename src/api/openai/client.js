@@ -1,0 +1,131 @@
+/** @import {Network} from '../platform/network/port.js' */
+/** @import {FieldHandler, TextRequest} from './responses.js' */
+/** @import {VoiceSetup} from './speechRequests.js' */
+/** @import {Timing} from './timing.js' */
+import {AppError} from '../core/errors.js';
+import {DEFAULT_VOICES} from '../core/models.js';
+import {hasCode} from './errors.js';
+import {parseJson, send} from './http.js';
+import {respond, respondInFields} from './responses.js';
+import {withRetries} from './retries.js';
+import {SpeechSocket} from './speechSocket.js';
+
+// The service's shortest. It removes an upload whose DELETE a killed app never sent.
+const UPLOAD_LIFETIME_SEC = 3600;
+// For a call that someone is waiting on, and that nothing is lost by giving up.
+const ERRAND_MS = 10_000;
+
+/**
+ * @typedef {object} Connection
+ * @property {Network} network
+ * @property {string} baseUrl Ends in `/v1`.
+ * @property {string} key
+ * @property {string} textModel
+ * @property {string} speechModel
+ * @property {Timing} timing
+ */
+
+/**
+ * The calls that the app makes. Each is one attempt, to be wrapped in `retrying`, unless it says otherwise.
+ * @param {Connection} connection
+ */
+export function createClient(connection) {
+  // Any other character cannot go in a header or a subprotocol, and the platform's error would quote the key.
+  if (!/^[\w.-]+$/.test(connection.key)) {
+    throw new AppError('key-invalid');
+  }
+  const {network, timing} = connection;
+  const errands = {...connection, timing: {...timing, callMs: Math.min(timing.callMs, ERRAND_MS)}};
+
+  /**
+   * A short call with its retries, which no cancellation reaches.
+   * @param {'GET' | 'DELETE'} method
+   * @param {string} url
+   */
+  function runErrand(method, url) {
+    const {signal} = new AbortController();
+    return withRetries(() => send(errands, {method, url}, signal), timing, signal);
+  }
+
+  return {
+    /**
+     * @template Result
+     * @param {(lastFault?: AppError) => Promise<Result>} attempt
+     * @param {AbortSignal} signal
+     */
+    retrying: (attempt, signal) => withRetries(attempt, timing, signal),
+
+    /**
+     * @param {TextRequest} request
+     * @param {AbortSignal} signal
+     */
+    respond: (request, signal) => respond(connection, request, signal),
+
+    /**
+     * @param {TextRequest} request
+     * @param {AbortSignal} signal
+     * @param {FieldHandler} onField
+     */
+    respondInFields: (request, signal, onField) => respondInFields(connection, request, signal, onField),
+
+    /** @param {VoiceSetup} setup */
+    openSpeech: setup => new SpeechSocket(connection, setup),
+
+    /**
+     * @param {(form: FormData, field: string) => Promise<void>} attach
+     * @param {AbortSignal} signal
+     * @returns {Promise<string>} The file's id.
+     */
+    async upload(attach, signal) {
+      const data = new FormData();
+      data.append('purpose', 'user_data');
+      data.append('expires_after[anchor]', 'created_at');
+      data.append('expires_after[seconds]', String(UPLOAD_LIFETIME_SEC));
+      await attach(data, 'file');
+      // Without this header axios calls a form URL-encoded on Android. The boundary is added for us.
+      const headers = {'Content-Type': 'multipart/form-data'};
+      const file = parseJson(await send(connection, {method: 'POST', url: '/files', data, headers}, signal));
+      if (typeof file?.id !== 'string') {
+        throw new AppError('bad-response');
+      }
+      return file.id;
+    },
+
+    /**
+     * Retries, and never fails: the upload expires by itself.
+     * @param {string} fileId
+     */
+    async deleteUpload(fileId) {
+      await runErrand('DELETE', `/files/${encodeURIComponent(fileId)}`).catch(() => {});
+    },
+
+    /**
+     * Retries.
+     * @param {string} model
+     * @returns {Promise<string | null>}
+     */
+    async shutdownDateOf(model) {
+      const found = parseJson(await runErrand('GET', `/models/${encodeURIComponent(model)}`));
+      if (typeof found?.id !== 'string') {
+        throw new AppError('bad-response');
+      }
+      return found.shutdown_date ?? null;
+    },
+
+    /**
+     * Tells a bad key from a lost connection where HTTP cannot: a socket opens either way, and then says which.
+     * @param {unknown} error
+     */
+    async diagnose(error) {
+      if (!network.hidesBadKey || !hasCode(error, ['unreachable'])) {
+        return error;
+      }
+      const socket = new SpeechSocket(errands, {voice: DEFAULT_VOICES.A, instructions: ''});
+      const verdict = await socket.ready.catch(fault => fault);
+      socket.close();
+      return hasCode(verdict, ['key-invalid']) ? verdict : error;
+    },
+  };
+}
+
+/** @typedef {ReturnType<typeof createClient>} Client */
