@@ -1,21 +1,21 @@
 /** @import {Language, SourcePage, Speaker} from '../../../src/api/core/types.js' */
 /** @import {Phrase} from './phrases.js' */
 import {JAPANESE_CHAR, joinSentences, sizeOf} from '../text/language.js';
+import {splitSentences} from '../text/sentences.js';
 import {PHRASES} from './phrases.js';
 
 export const OTHER_LANGUAGE = /** @type {const} */ ({en: 'ja', ja: 'en'});
 
 const DRAFTS_PER_LINE = 40;
 const PLAIN_SENTENCE = {en: /^[A-Z][A-Za-z\d ,'’-]{24,}\.$/, ja: /^[\p{L}\d、]{12,}。$/u};
-const sentenceBreaks = new Intl.Segmenter('en', {granularity: 'sentence'});
 
 /**
  * @param {string} text
  * @param {Language} language
  */
 const plainSentences = (text, language) =>
-  [...sentenceBreaks.segment(text)]
-    .map(({segment}) => segment.trim())
+  splitSentences(text)
+    .map(sentence => sentence.text)
     .filter(sentence => PLAIN_SENTENCE[language].test(sentence));
 
 /**
