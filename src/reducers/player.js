@@ -1,18 +1,23 @@
 /** @import {PayloadAction} from '@reduxjs/toolkit' */
 /** @import {Clock} from '../api/core/playback.js' */
-/** @import {LineKey, Script, Segment} from '../api/core/types.js' */
-/** @import {Api} from '../api/index.js' */
-/** @import {AppDispatch, RootState} from './store.js' */
-/** @import {Thunk} from './thunk.js' */
+/** @import {Chapter, LineKey, Script, Segment} from '../api/core/types.js' */
+/** @import {Api, Dispatch, RootState, Thunk} from './thunk.js' */
 import {createSelector, createSlice, lruMemoize} from '@reduxjs/toolkit';
 import {STOPPED_CLOCK} from '../api/core/playback.js';
-import {playableSeconds, segmentIndexAt} from '../api/core/timeline.js';
+import {lineId, playableSeconds, segmentIndexAt} from '../api/core/timeline.js';
 import {updateSettings} from './settings.js';
 
-/** @typedef {{episodeId: string | null, script: Script | null, clock: Clock}} PlayerState */
+/**
+ * @typedef {object} PlayerState
+ * @property {string | null} episodeId
+ * @property {Script | null} script Null while it is being read.
+ * @property {Clock} clock
+ * @property {string[]} translatedLines The ids of the lines whose translation is on show.
+ * @property {number} seekCount Tells a move that the listener asked for from the passing of time.
+ */
 
 /** @type {PlayerState} */
-const CLOSED = {episodeId: null, script: null, clock: STOPPED_CLOCK};
+const CLOSED = {episodeId: null, script: null, clock: STOPPED_CLOCK, translatedLines: [], seekCount: 0};
 /** @type {Script} */
 const NO_SCRIPT = {chapters: [], segments: [], sources: []};
 
@@ -25,6 +30,13 @@ const {reducer, actions} = createSlice({
     clockChanged(state, /** @type {PayloadAction<Clock>} */ {payload}) {
       state.clock = payload;
     },
+    translationToggled(state, /** @type {PayloadAction<string>} */ {payload: id}) {
+      const others = state.translatedLines.filter(other => other !== id);
+      state.translatedLines = state.translatedLines.includes(id) ? others : [...others, id];
+    },
+    sought(state) {
+      state.seekCount += 1;
+    },
     scriptChanged(state, /** @type {PayloadAction<Script>} */ {payload}) {
       state.script = payload;
     },
@@ -32,10 +44,11 @@ const {reducer, actions} = createSlice({
 });
 
 export const playerReducer = reducer;
+export const {opened: playerOpened, closed: playerClosed, clockChanged} = actions;
 
 /**
  * @param {Api} api
- * @param {AppDispatch} dispatch
+ * @param {Dispatch} dispatch
  */
 export const connectPlayer = (api, dispatch) =>
   api.playback.subscribe(event => {
@@ -46,6 +59,8 @@ export const connectPlayer = (api, dispatch) =>
         return dispatch(actions.scriptChanged(event.script));
       case 'clockChanged':
         return dispatch(actions.clockChanged(event.clock));
+      case 'sought':
+        return dispatch(actions.sought());
       case 'closed':
         return dispatch(actions.closed());
     }
@@ -53,6 +68,11 @@ export const connectPlayer = (api, dispatch) =>
 
 /** @param {RootState} state */
 export const selectOpenEpisodeId = state => state.player.episodeId;
+/** @type {(state: RootState, episodeId: string) => boolean} */
+export const selectIsLoaded = ({player}, episodeId) =>
+  player.episodeId === episodeId && player.script !== null;
+/** @param {RootState} state */
+export const selectSeekCount = state => state.player.seekCount;
 /** @param {RootState} state */
 export const selectScript = state => state.player.script ?? NO_SCRIPT;
 /** @param {RootState} state */
@@ -66,6 +86,9 @@ export const selectIsWaiting = state => state.player.clock.waiting;
 /** @param {RootState} state */
 export const selectPlaybackFailure = state => state.player.clock.failure;
 
+/** @type {(state: RootState, line: LineKey) => boolean} */
+export const selectIsTranslated = (state, line) => state.player.translatedLines.includes(lineId(line));
+
 export const selectPlayableSec = createSelector([selectSegments], playableSeconds);
 
 /** The highlighted segment's index, or -1. It remembers one answer only, since the position never repeats. */
@@ -74,75 +97,91 @@ export const selectCurrentIndex = createSelector([selectSegments, selectPosition
   argsMemoize: lruMemoize,
 });
 
-/**
- * @param {RootState} state
- * @returns {Segment | undefined}
- */
+/** @type {(state: RootState) => Segment | undefined} */
 export const selectCurrentSegment = state => selectSegments(state)[selectCurrentIndex(state)];
 
 /**
- * @param {string} episodeId
- * @param {{line?: LineKey, autoplay?: boolean}} [options]
- * @returns {Thunk<Promise<void>>}
+ * A chapter that has lines. `number` counts the body's chapters, and `startSec` is null until it is playable.
+ * @typedef {Chapter & {number: number, firstIndex: number, startSec: number | null}} Heading
  */
-export const openEpisode = (episodeId, options) => (dispatch, getState, api) =>
-  api.playback.open(episodeId, options);
 
-/** @returns {Thunk<Promise<void>>} */
-export const closeRequested = () => (dispatch, getState, api) => api.playback.close();
+export const selectHeadings = createSelector([selectScript], ({chapters, segments}) => {
+  const firstLines = new Map(
+    segments.filter((line, i) => line.chapter !== segments[i - 1]?.chapter).map(line => [line.chapter, line]),
+  );
+  let number = 0;
+  return chapters.flatMap(chapter => {
+    const first = firstLines.get(chapter.position);
+    number += chapter.kind === 'body' ? 1 : 0;
+    return first ? [{...chapter, number, firstIndex: first.index, startSec: first.startSec}] : [];
+  });
+});
 
-/** @returns {Thunk<void>} */
-export const playRequested = () => (dispatch, getState, api) => void api.playback.play();
+/** @type {(state: RootState) => Heading | undefined} */
+export const selectCurrentHeading = state => {
+  const chapter = selectCurrentSegment(state)?.chapter;
+  return selectHeadings(state).find(heading => heading.position === chapter);
+};
 
-/** @returns {Thunk<void>} */
-export const pauseRequested = () => (dispatch, getState, api) => api.playback.pause();
+/** @type {(episodeId: string, options?: {line?: LineKey, autoplay?: boolean}) => Thunk} */
+export const openEpisode = (episodeId, options) => (_, __, api) => api.playback.open(episodeId, options);
 
-/** @returns {Thunk<void>} */
+/** @type {() => Thunk} */
+export const closeRequested = () => (_, __, api) => api.playback.close();
+
+/** @type {() => Thunk<void>} */
+export const playRequested = () => (_, __, api) => api.playback.play();
+
+/** @type {() => Thunk<void>} */
+export const pauseRequested = () => (_, __, api) => api.playback.pause();
+
+/** @type {() => Thunk<void>} */
 export const playToggled = () => (dispatch, getState) =>
   dispatch(selectWantsToPlay(getState()) ? pauseRequested() : playRequested());
 
-/**
- * @param {number} positionSec
- * @returns {Thunk<void>}
- */
-export const seekRequested = positionSec => (dispatch, getState, api) => api.playback.seek(positionSec);
+/** @type {(positionSec: number) => Thunk<void>} */
+export const seekRequested = positionSec => (_, __, api) => api.playback.seek(positionSec);
 
-/**
- * @param {number} seconds
- * @returns {Thunk<void>}
- */
-export const skipRequested = seconds => (dispatch, getState, api) => api.playback.skip(seconds);
+/** @type {(seconds: number) => Thunk<void>} */
+export const skipRequested = seconds => (_, __, api) => api.playback.skip(seconds);
 
 /**
  * Goes to the start of a line, unless it has not been recorded.
- * @param {number} index
- * @returns {Thunk<void>}
+ * @type {(index: number) => Thunk<void>}
  */
-export const lineRequested = index => (dispatch, getState, api) => {
+export const lineRequested = index => (dispatch, getState) => {
   const startSec = selectSegments(getState())[index]?.startSec ?? null;
   if (startSec !== null) {
-    api.playback.seek(startSec);
+    dispatch(seekRequested(startSec));
   }
 };
 
-/**
- * @param {-1 | 1} step
- * @returns {Thunk<void>}
- */
+/** @type {(step: -1 | 1) => Thunk<void>} */
 export const lineStepped = step => (dispatch, getState) =>
   dispatch(lineRequested(Math.max(0, selectCurrentIndex(getState()) + step)));
 
-/** @returns {Thunk<void>} */
+/** @type {() => Thunk<void>} */
 export const lineRepeated = () => (dispatch, getState) => {
   dispatch(lineRequested(selectCurrentIndex(getState())));
   dispatch(playRequested());
 };
 
 /**
- * @param {number} playbackRate
- * @returns {Thunk<void>}
+ * Shows or hides a line's translation: by default, the current one's.
+ * @type {(chosen?: LineKey) => Thunk<void>}
  */
-export const rateChosen = playbackRate => (dispatch, getState, api) => {
-  api.playback.setRate(playbackRate);
-  dispatch(updateSettings({playbackRate}));
+export const translationToggled = chosen => (dispatch, getState) => {
+  const line = chosen ?? selectCurrentSegment(getState());
+  if (line) {
+    dispatch(actions.translationToggled(lineId(line)));
+  }
 };
+
+/** @type {(playbackRate: number) => Thunk} */
+export const rateChosen = playbackRate => (dispatch, _, api) => {
+  api.playback.setRate(playbackRate);
+  return dispatch(updateSettings({playbackRate}));
+};
+
+/** @type {() => Thunk<Promise<boolean>>} */
+export const checkOnline = () => (_, __, api) => api.device.isOnline();

@@ -1,4 +1,4 @@
-/** @import {Chapter, Line, Segment} from './types.js' */
+/** @import {Chapter, Line, LineKey, Segment} from './types.js' */
 import {BYTES_PER_SECOND} from './audioFormat.js';
 
 // Audio engines report a position just short of a seek target.
@@ -43,3 +43,9 @@ export function segmentIndexAt(segments, positionSec) {
   );
   return (next === -1 ? segments.length : next) - 1;
 }
+
+/**
+ * Names a line within its episode. Unlike its index, this holds while earlier chapters grow.
+ * @param {LineKey} key
+ */
+export const lineId = ({chapter, line}) => `${chapter}-${line}`;

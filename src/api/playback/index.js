@@ -15,7 +15,7 @@ import {Session} from './session.js';
  * @typedef {{type: 'opened', episodeId: string}
  *   | {type: 'scriptChanged', script: Script}
  *   | {type: 'clockChanged', clock: Clock}
- *   | {type: 'closed'}} PlaybackEvent
+ *   | {type: 'sought' | 'closed'}} PlaybackEvent
  */
 
 /**
@@ -36,12 +36,13 @@ export function createPlayback({audio, device, files}, library) {
   let current = null;
 
   const savePosition = () => current?.session && current.bookmark?.save(current.session.clock);
-  const play = () => current?.read.then(() => current?.session?.play());
+  const play = () => current?.session?.play();
   const pause = () => current?.session?.pause();
 
   /** @param {number} positionSec */
   function seek(positionSec) {
     current?.session?.seek(positionSec);
+    events.emit({type: 'sought'});
     savePosition();
   }
 
@@ -91,7 +92,7 @@ export function createPlayback({audio, device, files}, library) {
     close();
     /** @type {Slot} */
     const slot = {id, read: readEpisode(library, id, opening => slot === current && begin(slot, opening))};
-    slot.read.catch(() => slot === current && close());
+    slot.read.catch(() => close(id));
     current = slot;
     events.emit({type: 'opened', episodeId: id});
     return slot;

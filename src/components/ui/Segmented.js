@@ -11,9 +11,9 @@ import {Touchable} from './Touchable.js';
 /**
  * One choice among a few. Each option's test id is `<name>-<value>`.
  * @template {string | number} Value
- * @param {{name: string, label: string, options: Option<Value>[], value: Value, onChange: (value: Value) => void}} props
+ * @param {{name: string, label: string, options: Option<Value>[], value: Value, onChange: (value: Value) => void, perRow?: number}} props
  */
-export function Segmented({name, label, options, value, onChange}) {
+export function Segmented({name, label, options, value, onChange, perRow = options.length}) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -27,7 +27,7 @@ export function Segmented({name, label, options, value, onChange}) {
             aria-checked={chosen}
             disabled={option.disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.option, chosen && styles.chosen]}
+            style={[styles.option, {width: `${Math.floor(100 / perRow)}%`}, chosen && styles.chosen]}
           >
             <Text variant="label" color={chosen ? 'onMarker' : 'ink'} style={styles.text}>
               {option.label}
@@ -45,9 +45,9 @@ export function Segmented({name, label, options, value, onChange}) {
 }
 
 const useStyles = makeStyles(colors => ({
-  track: {flexDirection: 'row', borderRadius: radius.md, backgroundColor: colors.well},
+  track: {flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.md, backgroundColor: colors.well},
   option: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
     paddingHorizontal: space.sm,

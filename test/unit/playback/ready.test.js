@@ -58,7 +58,7 @@ test('skips stop at both ends, and Play at the end starts again', async t => {
   assert.equal(shown.clock.positionSec, 15);
   playback.skip(15);
   assert.deepEqual(shown.clock, {positionSec: 20, wantsToPlay: false, waiting: false, failure: null});
-  await playback.play();
+  playback.play();
   await settled();
   assert.deepEqual([audio.state.positionSec, audio.state.playing], [0, true]);
 });
@@ -166,7 +166,7 @@ test('after an engine failure, Play carries on from the same place', async t => 
   audio.emit({type: 'failed'});
   await until(() => shown.clock.failure?.code === 'playback-failed');
   assert.equal(shown.clock.wantsToPlay, false);
-  await playback.play();
+  playback.play();
   await settled();
   assert.deepEqual([shown.clock.failure, audio.state.positionSec, audio.state.playing], [null, 2, true]);
 });

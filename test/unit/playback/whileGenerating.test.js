@@ -125,7 +125,7 @@ test('missing audio plays again once it has been recorded again', async t => {
   await settled();
   await episode.record(0, 1);
   await episode.join();
-  await playback.play();
+  playback.play();
   await settled();
   assert.deepEqual([shown.clock.failure, audio.state.playing], [null, true]);
 });

@@ -3,7 +3,7 @@
 import {createAudioPlayer, setAudioModeAsync} from 'expo-audio';
 import {Emitter} from '../../core/emitter.js';
 import {SKIP_SECONDS} from '../../core/playback.js';
-import {absolutePath} from '../files/dataFolder.js';
+import {fileUrl} from '../files/dataFolder.js';
 
 // iOS reports that it has stopped a moment before it reports why.
 const END_MARGIN_SEC = 0.05;
@@ -59,7 +59,7 @@ export const audio = {
       shouldPlayInBackground: true,
       interruptionMode: 'doNotMixPersistent',
     });
-    player.replace({uri: `file://${encodeURI(absolutePath(path))}`});
+    player.replace({uri: fileUrl(path)});
     await untilLoaded();
   },
   unload() {

@@ -1,0 +1,87 @@
+/** @import {Language} from '../../api/core/types.js' */
+/** @import {Heading} from '../../reducers/player.js' */
+import {memo} from 'react';
+import {View} from 'react-native';
+import {lineRequested, selectCurrentSegment, selectHeadings} from '../../reducers/player.js';
+import {useAppDispatch, useAppSelector} from '../hooks.js';
+import {formatClock} from '../strings/format.js';
+import {useStrings} from '../strings/index.js';
+import {makeStyles, radius, space, TOUCH_TARGET} from '../theme.js';
+import {Text} from '../ui/Text.js';
+import {Touchable} from '../ui/Touchable.js';
+import {chapterTitle, pagesLabel} from './labels.js';
+
+/** @typedef {{language: Language, onChosen?: () => void}} Props */
+
+/** @param {Props} props */
+export function ChapterList(props) {
+  const styles = useStyles();
+  const headings = useAppSelector(selectHeadings);
+  const current = useAppSelector(state => selectCurrentSegment(state)?.chapter);
+  return (
+    <View style={styles.list}>
+      {headings.map(heading => (
+        <ChapterRow
+          key={heading.position}
+          heading={heading}
+          isCurrent={heading.position === current}
+          {...props}
+        />
+      ))}
+    </View>
+  );
+}
+
+const ChapterRow = memo(
+  /** @param {Props & {heading: Heading, isCurrent: boolean}} props */
+  function Row({heading, isCurrent, language, onChosen}) {
+    const styles = useStyles();
+    const t = useStrings();
+    const dispatch = useAppDispatch();
+    const isBody = heading.kind === 'body';
+    const pages = isBody ? pagesLabel(t, heading.pages) : '';
+
+    function choose() {
+      dispatch(lineRequested(heading.firstIndex));
+      onChosen?.();
+    }
+
+    return (
+      <Touchable
+        testID={`chapter-${heading.position}`}
+        aria-current={isCurrent ? 'step' : undefined}
+        disabled={heading.startSec === null}
+        onPress={choose}
+        style={[styles.row, isCurrent && styles.current]}
+      >
+        <Text variant="caption" color={isCurrent ? 'ink' : 'softInk'} style={styles.time}>
+          {heading.startSec === null ? '–:––' : formatClock(heading.startSec)}
+        </Text>
+        <View style={styles.words}>
+          <Text variant="label" language={isBody ? language : undefined}>
+            {chapterTitle(t, heading)}
+          </Text>
+          {pages !== '' && (
+            <Text variant="caption" color="softInk">
+              {pages}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+    );
+  },
+);
+
+const useStyles = makeStyles(colors => ({
+  list: {marginHorizontal: -space.md},
+  row: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.md,
+  },
+  current: {backgroundColor: colors.markerWash},
+  time: {minWidth: 40, lineHeight: 20, fontVariant: ['tabular-nums']},
+  words: {flex: 1, gap: space.xxs},
+}));

@@ -1,0 +1,53 @@
+/** @import {SteadyEpisode} from './steadyEpisode.js' */
+import {useEffect} from 'react';
+import {View} from 'react-native';
+import {lookupDismissed, selectLookup} from '../../reducers/lookup.js';
+import {DictionarySheet} from '../dictionary/DictionarySheet.js';
+import {useAppDispatch, useAppSelector} from '../hooks.js';
+import {makeStyles, useLayout} from '../theme.js';
+import {Screen} from '../ui/Screen.js';
+import {ChapterPanel} from './ChapterPanel.js';
+import {PlaybackFailure} from './PlaybackFailure.js';
+import {PlayerActions} from './PlayerActions.js';
+import {StatusStrip} from './StatusStrip.js';
+import {Transcript} from './transcript/Transcript.js';
+import {Transport} from './transport/Transport.js';
+import {WordStepper} from './WordStepper.js';
+
+const SIDE_WIDTH = 360;
+
+/** @param {{episode: SteadyEpisode}} props */
+export function OpenPlayer({episode}) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const {wide} = useLayout();
+  const isLookingUp = useAppSelector(state => selectLookup(state).tap !== null);
+
+  useEffect(() => () => void dispatch(lookupDismissed()), [dispatch]);
+
+  // Beside the transcript, the dictionary takes the chapters' place, so the tapped word does not move.
+  return (
+    <Screen title={episode.title} actions={<PlayerActions episode={episode} />}>
+      <Transport demo={episode.demo} />
+      <View style={[styles.body, wide && styles.columns]}>
+        <View style={styles.reading}>
+          <PlaybackFailure episodeId={episode.id} />
+          <Transcript episode={episode} />
+        </View>
+        <View style={wide && styles.side}>
+          {wide && !isLookingUp && <ChapterPanel episode={episode} />}
+          <DictionarySheet placement={wide ? 'side' : 'bottom'} />
+          {isLookingUp && <WordStepper />}
+        </View>
+      </View>
+      <StatusStrip episode={episode} />
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  body: {flex: 1},
+  columns: {flexDirection: 'row'},
+  reading: {flex: 1, backgroundColor: colors.paper},
+  side: {width: SIDE_WIDTH, borderLeftWidth: 1, borderColor: colors.rule},
+}));

@@ -1,0 +1,75 @@
+/** @import {SteadyEpisode} from './steadyEpisode.js' */
+import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import Globe from 'lucide-react-native/icons/globe';
+import List from 'lucide-react-native/icons/list';
+import TextSearch from 'lucide-react-native/icons/text-search';
+import {useState} from 'react';
+import {selectScript} from '../../reducers/player.js';
+import {lineLookedUp} from '../../reducers/wordSteps.js';
+import {useAppDispatch, useAppSelector} from '../hooks.js';
+import {useStrings} from '../strings/index.js';
+import {useLayout} from '../theme.js';
+import {Button} from '../ui/Button.js';
+import {IconButton} from '../ui/IconButton.js';
+import {ChapterList} from './ChapterList.js';
+import {Shortcuts} from './keyboard/Shortcuts';
+import {PlayerDialog} from './PlayerDialog.js';
+import {SourceList} from './sources/SourceList.js';
+import {TextSizeChoice} from './TextSizeChoice.js';
+
+/**
+ * The buttons beside the title, and the dialogs that they open.
+ * @param {{episode: SteadyEpisode}} props
+ */
+export function PlayerActions({episode}) {
+  const t = useStrings();
+  const dispatch = useAppDispatch();
+  const {compact, wide} = useLayout();
+  const hasSources = useAppSelector(state => selectScript(state).sources.length > 0);
+  const [dialog, setDialog] = useState(/** @type {'sources' | 'chapters' | 'textSize' | null} */ (null));
+  const close = () => setDialog(null);
+  const SourcesButton = compact ? IconButton : Button;
+
+  return (
+    <>
+      {hasSources && (
+        <SourcesButton
+          testID="sources"
+          label={t.player.sources}
+          glyph={Globe}
+          onPress={() => setDialog('sources')}
+        />
+      )}
+      {!wide && (
+        <IconButton
+          testID="chapters"
+          label={t.player.chapters}
+          glyph={List}
+          onPress={() => setDialog('chapters')}
+        />
+      )}
+      {!compact && (
+        <IconButton
+          label={t.player.lookUpWords}
+          glyph={TextSearch}
+          onPress={() => dispatch(lineLookedUp())}
+        />
+      )}
+      <IconButton
+        testID="text-size"
+        label={t.player.textSize}
+        glyph={ALargeSmall}
+        size={26}
+        onPress={() => setDialog('textSize')}
+      />
+      <Shortcuts />
+      {dialog && (
+        <PlayerDialog title={t.player[dialog]} onClose={close}>
+          {dialog === 'sources' && <SourceList />}
+          {dialog === 'chapters' && <ChapterList language={episode.language} onChosen={close} />}
+          {dialog === 'textSize' && <TextSizeChoice />}
+        </PlayerDialog>
+      )}
+    </>
+  );
+}

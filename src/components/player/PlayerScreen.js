@@ -1,0 +1,50 @@
+/** @import {ScreenProps} from '../navigation/routes.js' */
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import {useEffect, useState} from 'react';
+import {ActivityIndicator, StyleSheet} from 'react-native';
+import {shallowEqual} from 'react-redux';
+import {selectEpisode} from '../../reducers/episodes.js';
+import {openEpisode, selectIsLoaded} from '../../reducers/player.js';
+import {useAppDispatch, useAppSelector} from '../hooks.js';
+import {useStrings} from '../strings/index.js';
+import {useColors} from '../theme.js';
+import {Button} from '../ui/Button.js';
+import {EmptyState} from '../ui/EmptyState.js';
+import {Screen} from '../ui/Screen.js';
+import {OpenPlayer} from './OpenPlayer.js';
+import {steadyPartOf} from './steadyEpisode.js';
+
+/** @param {ScreenProps<'Player'>} props */
+export function PlayerScreen({route, navigation}) {
+  const {episodeId, line, autoplay} = route.params;
+  const t = useStrings();
+  const colors = useColors();
+  const dispatch = useAppDispatch();
+  const episode = useAppSelector(state => steadyPartOf(selectEpisode(state, episodeId)), shallowEqual);
+  const isLoaded = useAppSelector(state => selectIsLoaded(state, episodeId));
+  const [failedToOpen, setFailedToOpen] = useState(false);
+
+  useEffect(() => {
+    dispatch(openEpisode(episodeId, {line, autoplay})).catch(() => setFailedToOpen(true));
+  }, [dispatch, episodeId, line, autoplay]);
+
+  if (episode && isLoaded) {
+    return <OpenPlayer key={episodeId} episode={episode} />;
+  }
+
+  const gone = episode ? episode.status === 'cancelled' && t.player.cancelled : t.player.deleted;
+  return (
+    <Screen title={episode?.title ?? t.common.appName}>
+      {gone || failedToOpen ? (
+        <EmptyState glyph={gone ? CircleSlash : CircleAlert} title={gone || t.player.couldNotOpen}>
+          <Button kind="primary" label={t.player.toLibrary} onPress={() => navigation.popToTop()} />
+        </EmptyState>
+      ) : (
+        <ActivityIndicator aria-label={t.player.loading} color={colors.softInk} style={styles.spinner} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({spinner: {flex: 1}});

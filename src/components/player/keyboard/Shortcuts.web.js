@@ -1,0 +1,99 @@
+import {useFocusEffect} from '@react-navigation/native';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import {useCallback, useState} from 'react';
+import {View} from 'react-native';
+import {useAppDispatch} from '../../hooks.js';
+import {useStrings} from '../../strings/index.js';
+import {makeStyles, radius, space, useLayout} from '../../theme.js';
+import {IconButton} from '../../ui/IconButton.js';
+import {Text} from '../../ui/Text.js';
+import {PlayerDialog} from '../PlayerDialog.js';
+import {shortcutTable} from './shortcutTable.js';
+
+function useShortcutKeys() {
+  const t = useStrings();
+  const dispatch = useAppDispatch();
+  useFocusEffect(
+    useCallback(() => {
+      const table = shortcutTable(t.player);
+      // Space presses a control that was reached by keyboard, but not one that was merely clicked last.
+      let lastUsedPointer = false;
+
+      /** @param {KeyboardEvent} event */
+      function onKeyDown(event) {
+        lastUsedPointer &&= event.key !== 'Tab';
+        const target = /** @type {Element} */ (event.target);
+        const shortcut = table.find(({key}) => key === event.key.toLowerCase());
+        const pressesControl =
+          event.key === ' ' && !lastUsedPointer && target.matches('button, [role=radio], [role=tab]');
+        const isModified = event.ctrlKey || event.metaKey || event.altKey;
+        if (shortcut && !pressesControl && !isModified && !target.closest('[aria-modal]')) {
+          event.preventDefault();
+          event.stopPropagation();
+          dispatch(shortcut.thunk);
+        }
+      }
+
+      const listening = new AbortController();
+      const options = {capture: true, signal: listening.signal};
+      document.addEventListener('keydown', onKeyDown, options);
+      document.addEventListener('pointerdown', () => (lastUsedPointer = true), options);
+      return () => listening.abort();
+    }, [dispatch, t]),
+  );
+}
+
+/**
+ * Listens for the shortcuts, and offers a list of them.
+ * @type {typeof import('./Shortcuts.js').Shortcuts}
+ */
+export const Shortcuts = () => {
+  const styles = useStyles();
+  const t = useStrings();
+  const {compact} = useLayout();
+  const [isShown, setIsShown] = useState(false);
+  useShortcutKeys();
+
+  return (
+    <>
+      {!compact && (
+        <IconButton
+          testID="shortcuts"
+          label={t.player.shortcuts}
+          glyph={Keyboard}
+          onPress={() => setIsShown(true)}
+        />
+      )}
+      {isShown && (
+        <PlayerDialog title={t.player.shortcuts} onClose={() => setIsShown(false)}>
+          <View role="list" style={styles.list}>
+            {[...shortcutTable(t.player), {cap: 'Esc', label: t.player.closeDictionary}].map(
+              ({cap, label}) => (
+                <View key={cap} role="listitem" style={styles.row}>
+                  <Text style={styles.label}>{label}</Text>
+                  <Text variant="label" style={styles.cap}>
+                    {cap}
+                  </Text>
+                </View>
+              ),
+            )}
+          </View>
+        </PlayerDialog>
+      )}
+    </>
+  );
+};
+
+const useStyles = makeStyles(colors => ({
+  list: {gap: space.sm},
+  row: {flexDirection: 'row', alignItems: 'center', gap: space.lg},
+  label: {flex: 1},
+  cap: {
+    minWidth: 32,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.sm,
+    backgroundColor: colors.well,
+    textAlign: 'center',
+  },
+}));

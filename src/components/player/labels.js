@@ -1,0 +1,26 @@
+/** @import {Chapter} from '../../api/core/types.js' */
+/** @import {Strings} from '../strings/index.js' */
+
+/**
+ * The opening and the close are named in the interface's language; the rest keep the script's own title.
+ * @param {Strings} t
+ * @param {Chapter} chapter
+ */
+export const chapterTitle = (t, {kind, title}) => (kind === 'body' ? title : t.player.chapterKinds[kind]);
+
+/**
+ * Runs are joined: pp. 2–4, 7. Empty for no pages.
+ * @param {Strings} t
+ * @param {number[]} pages
+ */
+export function pagesLabel(t, pages) {
+  const all = new Set(pages);
+  const sorted = [...all].sort((a, b) => a - b);
+  const firsts = sorted.filter(page => !all.has(page - 1));
+  const lasts = sorted.filter(page => !all.has(page + 1));
+  const runs = firsts.map((first, i) => (first === lasts[i] ? first : `${first}–${lasts[i]}`));
+  return all.size === 0 ? '' : t.player.pages(runs.join(', '), all.size);
+}
+
+/** @param {string} url */
+export const siteName = url => url.replace(/^https?:\/\/(?:[^/]*@)?(?:www\.)?([^/?#]*).*/i, '$1');

@@ -1,0 +1,80 @@
+/** @import {Scroller} from './scroller.js' */
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import {useEffect, useState} from 'react';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {selectMarkedWord} from '../../../reducers/lookup.js';
+import {selectCurrentIndex, selectSeekCount} from '../../../reducers/player.js';
+import {selectMarkedSegment} from '../../../reducers/wordSteps.js';
+import {useAppSelector} from '../../hooks.js';
+import {useStrings} from '../../strings/index.js';
+import {space} from '../../theme.js';
+import {Button} from '../../ui/Button.js';
+
+function useMayAnimate() {
+  const [mayAnimate, setMayAnimate] = useState(false);
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then(isReduced => setMayAnimate(!isReduced));
+  }, []);
+  return mayAnimate;
+}
+
+/**
+ * Keeps the marked word in view, or else the current line. Once the reader scrolls, it lets go until they
+ * seek or ask to go back.
+ * @param {{scroller: Scroller, scale: number}} props
+ */
+export function AutoScroll({scroller, scale}) {
+  const t = useStrings();
+  const animated = useMayAnimate();
+  const currentIndex = useAppSelector(selectCurrentIndex);
+  const seekCount = useAppSelector(selectSeekCount);
+  const word = useAppSelector(selectMarkedWord);
+  const wordLine = useAppSelector(selectMarkedSegment);
+  const [yieldedAtSeek, setYieldedAtSeek] = useState(-1);
+  const isFollowing = yieldedAtSeek !== seekCount;
+
+  const wordIndex = wordLine?.index;
+  const shareOfText = word && wordLine ? word.start / wordLine.text.length : 0;
+  const lineIndex = isFollowing && !word ? currentIndex : -1;
+
+  useEffect(() => {
+    function show() {
+      if (wordIndex !== undefined) {
+        scroller.showWord(wordIndex, shareOfText, animated);
+      } else if (lineIndex >= 0) {
+        scroller.showLine(lineIndex, animated);
+      }
+    }
+    // The list measures changed rows after this effect.
+    let frame = requestAnimationFrame(show);
+    const unsubscribe = scroller.subscribe(event => {
+      if (event === 'readerScrolled') {
+        setYieldedAtSeek(seekCount);
+      } else {
+        cancelAnimationFrame(frame);
+        frame = requestAnimationFrame(show);
+      }
+    });
+    return () => {
+      cancelAnimationFrame(frame);
+      unsubscribe();
+    };
+  }, [scroller, animated, wordIndex, shareOfText, lineIndex, seekCount, scale]);
+
+  return (
+    !isFollowing &&
+    !word && (
+      <View style={styles.float}>
+        <Button
+          testID="back-to-current"
+          kind="marker"
+          glyph={LocateFixed}
+          label={t.player.backToCurrent}
+          onPress={() => setYieldedAtSeek(-1)}
+        />
+      </View>
+    )
+  );
+}
+
+const styles = StyleSheet.create({float: {position: 'absolute', bottom: space.lg, alignSelf: 'center'}});

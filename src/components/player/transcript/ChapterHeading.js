@@ -1,0 +1,36 @@
+/** @import {Language} from '../../../api/core/types.js' */
+/** @import {Heading} from '../../../reducers/player.js' */
+import {View} from 'react-native';
+import {useStrings} from '../../strings/index.js';
+import {makeStyles, space} from '../../theme.js';
+import {Text} from '../../ui/Text.js';
+import {chapterTitle} from '../labels.js';
+
+/** @param {{heading: Heading, language: Language}} props */
+export function ChapterHeading({heading, language}) {
+  const styles = useStyles();
+  const t = useStrings();
+  const isBody = heading.kind === 'body';
+  return (
+    <View style={[styles.heading, heading.firstIndex > 0 && styles.ruled]}>
+      {isBody && (
+        <Text variant="tag" color="softInk">
+          {t.player.chapterNumber(heading.number)}
+        </Text>
+      )}
+      <Text
+        headingLevel={2}
+        variant="title"
+        language={isBody ? language : undefined}
+        color={heading.startSec === null ? 'faintInk' : 'ink'}
+      >
+        {chapterTitle(t, heading)}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  heading: {gap: space.xxs, marginHorizontal: space.lg, paddingTop: space.xl, paddingBottom: space.md},
+  ruled: {marginTop: space.lg, borderTopWidth: 1, borderColor: colors.rule},
+}));

@@ -1,0 +1,56 @@
+/** @import {Segment} from '../../../api/core/types.js' */
+import {View} from 'react-native';
+import {formatClock} from '../../strings/format.js';
+import {useStrings} from '../../strings/index.js';
+import {makeStyles, radius, space, TOUCH_TARGET} from '../../theme.js';
+import {Text} from '../../ui/Text.js';
+import {Touchable} from '../../ui/Touchable.js';
+
+/**
+ * Who speaks and when. It goes to the line.
+ * @param {{segment: Segment, isCurrent: boolean, onPress: () => void}} props
+ */
+export function Gutter({segment: {index, speaker, startSec}, isCurrent, onPress}) {
+  const styles = useStyles();
+  const t = useStrings();
+  const time = startSec === null ? null : formatClock(startSec);
+  const host = /** @type {const} */ (`host${speaker}`);
+  return (
+    <Touchable
+      testID={`seek-${index}`}
+      aria-label={`${t.player.host(speaker)}, ${time ? t.player.goToLine(time) : t.player.notRecorded}`}
+      tabIndex={isCurrent ? 0 : -1}
+      disabled={!time}
+      onPress={onPress}
+      style={styles.gutter}
+    >
+      <View style={[styles.badge, styles[host], isCurrent && styles[`speaking${speaker}`]]}>
+        <Text variant="tag" color={isCurrent ? 'paper' : host} allowFontScaling={false}>
+          {speaker}
+        </Text>
+      </View>
+      {time && (
+        <Text variant="tag" color="softInk" maxFontSizeMultiplier={1.2} style={styles.time}>
+          {time}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  gutter: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingTop: space.xxs,
+    borderRadius: radius.md,
+  },
+  badge: {width: 28, height: 28, alignItems: 'center', justifyContent: 'center'},
+  hostA: {borderRadius: radius.round, backgroundColor: colors.hostAWash},
+  hostB: {borderRadius: radius.md, backgroundColor: colors.hostBWash},
+  speakingA: {backgroundColor: colors.hostA},
+  speakingB: {backgroundColor: colors.hostB},
+  time: {fontWeight: '400', letterSpacing: 0, fontVariant: ['tabular-nums']},
+}));

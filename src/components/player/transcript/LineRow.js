@@ -1,0 +1,144 @@
+/** @import {Language, ResearchSource, Segment} from '../../../api/core/types.js' */
+import Languages from 'lucide-react-native/icons/languages';
+import {memo} from 'react';
+import {Pressable, View} from 'react-native';
+import {
+  lineRequested,
+  selectCurrentIndex,
+  selectIsTranslated,
+  translationToggled,
+} from '../../../reducers/player.js';
+import {lineLookedUp} from '../../../reducers/wordSteps.js';
+import {useAppDispatch, useAppSelector} from '../../hooks.js';
+import {useStrings} from '../../strings/index.js';
+import {makeStyles, radius, space, TOUCH_TARGET} from '../../theme.js';
+import {IconButton} from '../../ui/IconButton.js';
+import {Text} from '../../ui/Text.js';
+import {pagesLabel} from '../labels.js';
+import {SourceChip} from '../sources/SourceChip.js';
+import {Gutter} from './Gutter.js';
+import {LineText} from './LineText.js';
+import {lineAccessibility} from './lineAccessibility';
+
+const MARGIN_WIDTH = 104;
+
+/**
+ * @typedef {object} Props
+ * @property {Segment} segment
+ * @property {Language} language
+ * @property {number} scale
+ * @property {boolean} compact Puts the pages and the translation button under the text, not beside it.
+ * @property {ResearchSource[]} sources All of the episode's.
+ * @property {(source: ResearchSource) => void} onOpenSource
+ */
+
+/** Only the current line's controls are tab stops; the arrow keys change the line. */
+export const LineRow = memo(
+  /** @param {Props} props */
+  function Row({segment, language, scale, compact, sources, onOpenSource}) {
+    const styles = useStyles();
+    const t = useStrings();
+    const dispatch = useAppDispatch();
+    const isCurrent = useAppSelector(state => selectCurrentIndex(state) === segment.index);
+    const isTranslated = useAppSelector(state => selectIsTranslated(state, segment));
+    const tabIndex = isCurrent ? 0 : -1;
+    const pages = pagesLabel(t, segment.pages);
+
+    const seek = () => dispatch(lineRequested(segment.index));
+    const translate = segment.translation !== null && {
+      label: isTranslated ? t.player.hideTranslation : t.player.showTranslation,
+      run: () => dispatch(translationToggled(segment)),
+    };
+    const links = sources
+      .map((source, i) => ({
+        source,
+        label: t.player.source(i + 1, source.title),
+        run: () => onOpenSource(source),
+      }))
+      .filter(({source}) => segment.sourceIds.includes(source.id));
+    const lookUp = {label: t.player.lookUpWords, run: () => dispatch(lineLookedUp(segment))};
+
+    const margin = (
+      <View style={[styles.margin, compact ? styles.below : styles.beside]}>
+        <Text testID="pages" variant="caption" color="softInk" style={styles.pages}>
+          {pages}
+        </Text>
+        {translate && (
+          <IconButton
+            testID="translate"
+            label={translate.label}
+            glyph={Languages}
+            color={isTranslated ? 'link' : 'softInk'}
+            size={18}
+            tabIndex={tabIndex}
+            onPress={translate.run}
+          />
+        )}
+      </View>
+    );
+
+    return (
+      <Pressable
+        testID={`segment-${segment.index}`}
+        {...lineAccessibility({
+          language,
+          isCurrent,
+          spoken: [segment.speaker, segment.text, isTranslated && segment.translation, pages],
+          actions: [lookUp, ...(translate ? [translate] : []), ...links],
+        })}
+        onPress={seek}
+        style={[styles.row, compact && styles.compactRow, isCurrent && styles.current]}
+      >
+        <Gutter segment={segment} isCurrent={isCurrent} onPress={seek} />
+        <View style={styles.words}>
+          <LineText segment={segment} language={language} scale={scale} />
+          {(compact || links.length > 0) && (
+            <View style={styles.footer}>
+              {links.map(({source, label, run}) => (
+                <SourceChip
+                  key={source.id}
+                  source={source}
+                  aria-label={label}
+                  tabIndex={tabIndex}
+                  onPress={run}
+                />
+              ))}
+              {compact && margin}
+            </View>
+          )}
+        </View>
+        {!compact && margin}
+      </Pressable>
+    );
+  },
+);
+
+const useStyles = makeStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    gap: space.md,
+    paddingVertical: space.md,
+    paddingLeft: space.sm,
+    borderRadius: radius.md,
+  },
+  compactRow: {gap: space.xs, paddingLeft: space.xs, paddingRight: space.sm},
+  current: {backgroundColor: colors.markerWash},
+  words: {flex: 1},
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    marginBottom: -space.sm,
+  },
+  margin: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingRight: space.xs,
+  },
+  beside: {width: MARGIN_WIDTH, alignSelf: 'flex-start', marginTop: -6},
+  below: {flexGrow: 1, justifyContent: 'space-between', marginRight: -space.md},
+  pages: {flexShrink: 1, paddingRight: space.xs, textAlign: 'right'},
+}));

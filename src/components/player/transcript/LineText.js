@@ -1,0 +1,69 @@
+/** @import {Language, Segment} from '../../../api/core/types.js' */
+import {Text as NativeText} from 'react-native';
+import {glossLanguage} from '../../../api/core/words.js';
+import {selectMarkedWord, wordTapped} from '../../../reducers/lookup.js';
+import {lineRequested, selectIsTranslated} from '../../../reducers/player.js';
+import {useAppDispatch, useAppSelector} from '../../hooks.js';
+import {makeStyles, radius, space, type} from '../../theme.js';
+import {Text} from '../../ui/Text.js';
+import {TappableText} from './TappableText';
+
+/** @type {(size: {fontSize: number, lineHeight: number}, scale: number) => object} */
+const scaled = ({fontSize, lineHeight}, scale) => ({
+  fontSize: Math.round(fontSize * scale),
+  lineHeight: Math.round(lineHeight * scale),
+});
+
+/**
+ * What a host says, with the looked-up word marked and the translation if it was asked for.
+ * @param {{segment: Segment, language: Language, scale: number}} props
+ */
+export function LineText({segment, language, scale}) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const {text, translation} = segment;
+  const isTranslated = useAppSelector(state => selectIsTranslated(state, segment));
+  const word = useAppSelector(state => {
+    const marked = selectMarkedWord(state);
+    return marked?.chapter === segment.chapter && marked.line === segment.line ? marked : null;
+  });
+
+  return (
+    <>
+      <TappableText
+        testID="line-text"
+        variant="reading"
+        language={language}
+        color={segment.startSec === null ? 'faintInk' : 'ink'}
+        style={scaled(type.reading, scale)}
+        onTap={offset =>
+          dispatch(offset === null ? lineRequested(segment.index) : wordTapped({segment, offset}))
+        }
+      >
+        {text.slice(0, word?.start)}
+        {word && (
+          <NativeText testID="marked-word" style={styles.marked}>
+            {text.slice(word.start, word.end)}
+          </NativeText>
+        )}
+        {word && text.slice(word.end)}
+      </TappableText>
+      {isTranslated && translation !== null && (
+        <Text
+          testID="translation"
+          aria-live="polite"
+          color="softInk"
+          language={glossLanguage(language)}
+          style={[styles.translation, scaled(type.body, scale)]}
+        >
+          {translation}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  marked: {borderRadius: radius.sm, backgroundColor: colors.marker, color: colors.onMarker},
+  translation: {marginTop: space.sm, paddingLeft: space.md, borderLeftWidth: 2, borderColor: colors.outline},
+}));

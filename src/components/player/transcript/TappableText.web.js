@@ -1,0 +1,39 @@
+import {Text} from '../../ui/Text.js';
+
+/**
+ * The browser's own caret lookup gives the nearest gap between characters, which is the wrong character for
+ * half of all taps. So each character's box is tried in turn.
+ * @param {Element} element
+ * @param {MouseEvent} click
+ */
+function offsetAt(element, {clientX, clientY}) {
+  const halfLine = parseFloat(getComputedStyle(element).lineHeight) / 2;
+  const isUnderPointer = (/** @type {DOMRect} */ {left, right, top, height}) =>
+    left <= clientX && clientX < right && Math.abs(top + height / 2 - clientY) <= halfLine;
+  const walker = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
+  const range = document.createRange();
+  let before = 0;
+  for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+    const text = node.textContent ?? '';
+    for (const {0: character, index} of text.matchAll(/./gsu)) {
+      range.setStart(node, index);
+      range.setEnd(node, index + character.length);
+      if ([...range.getClientRects()].some(isUnderPointer)) {
+        return before + index;
+      }
+    }
+    before += text.length;
+  }
+  return null;
+}
+
+/** @type {typeof import('./TappableText.js').TappableText} */
+export const TappableText = ({onTap, ...text}) => (
+  <Text
+    {...text}
+    onPress={event => {
+      const click = /** @type {import('react').MouseEvent} */ (/** @type {unknown} */ (event));
+      onTap(offsetAt(click.currentTarget, click.nativeEvent));
+    }}
+  />
+);

@@ -1,0 +1,95 @@
+/** @import {Segment} from '../../../api/core/types.js' */
+/** @import {SteadyEpisode} from '../steadyEpisode.js' */
+import {FlashList} from '@shopify/flash-list';
+import {memo, useCallback, useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {lineId} from '../../../api/core/timeline.js';
+import {selectHeadings, selectScript} from '../../../reducers/player.js';
+import {selectSettings} from '../../../reducers/settings.js';
+import {useAppSelector} from '../../hooks.js';
+import {useStrings} from '../../strings/index.js';
+import {space, useLayout} from '../../theme.js';
+import {Notice} from '../../ui/Notice.js';
+import {showToast} from '../../ui/Toasts.js';
+import {useSourceLinks} from '../sources/useSourceLinks.js';
+import {AutoScroll} from './AutoScroll.js';
+import {ChapterHeading} from './ChapterHeading.js';
+import {transcriptAccessibility} from './lineAccessibility';
+import {LineRow} from './LineRow.js';
+import {createScroller} from './scroller.js';
+
+// About 70 characters at the standard size, and the gutter and margin around them.
+const TEXT_WIDTH = 620;
+const FRAME_WIDTH = 204;
+
+export const Transcript = memo(
+  /** @param {{episode: SteadyEpisode}} props */
+  function Lines({episode: {language, research}}) {
+    const t = useStrings();
+    const {compact} = useLayout();
+    const {segments, sources} = useAppSelector(selectScript);
+    const headings = useAppSelector(selectHeadings);
+    const textScale = useAppSelector(state => selectSettings(state).textScale);
+    const {openSource, browser} = useSourceLinks(showToast);
+    const [scroller] = useState(createScroller);
+    const scale = textScale * (compact ? 0.9 : 1);
+    const column = useMemo(
+      () => [styles.column, compact && styles.compactColumn, {maxWidth: TEXT_WIDTH * scale + FRAME_WIDTH}],
+      [compact, scale],
+    );
+
+    const renderLine = useCallback(
+      (/** @type {{item: Segment}} */ {item: segment}) => {
+        const heading = headings.find(({firstIndex}) => firstIndex === segment.index);
+        return (
+          <View id={lineId(segment)} style={column}>
+            {segment.index === 0 && research === 'nothing' && (
+              <View style={styles.note}>
+                <Notice testID="research-found-nothing" text={t.player.researchFoundNothing} />
+              </View>
+            )}
+            {heading && <ChapterHeading heading={heading} language={language} />}
+            <LineRow
+              segment={segment}
+              language={language}
+              scale={scale}
+              compact={compact}
+              sources={sources}
+              onOpenSource={openSource}
+            />
+          </View>
+        );
+      },
+      [column, compact, headings, language, openSource, research, scale, sources, t],
+    );
+
+    return (
+      <View
+        testID="transcript"
+        {...transcriptAccessibility(segments, t.player.transcript)}
+        style={styles.fill}
+      >
+        <FlashList
+          {...scroller.listProps}
+          data={segments}
+          keyExtractor={lineId}
+          renderItem={renderLine}
+          drawDistance={400}
+          tabIndex={0}
+          contentContainerStyle={styles.content}
+        />
+        <AutoScroll scroller={scroller} scale={scale} />
+        {browser}
+      </View>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  // Room for "Back to current" below the last line.
+  content: {paddingBottom: 2 * space.xxxl},
+  column: {width: '100%', alignSelf: 'center', paddingHorizontal: space.md},
+  compactColumn: {paddingHorizontal: space.xs},
+  note: {paddingTop: space.lg, paddingHorizontal: space.sm},
+});

@@ -1,0 +1,22 @@
+/** @import * as Twin from './lineAccessibility.js' */
+import {lineId} from '../../../api/core/timeline.js';
+
+/**
+ * A line's text is one run, so a screen reader reads it whole.
+ * @type {typeof Twin.lineAccessibility}
+ */
+export const lineAccessibility = ({isCurrent}) => ({
+  role: 'group',
+  tabIndex: -1,
+  'aria-current': isCurrent || undefined,
+});
+
+/**
+ * The list reuses its rows, so their order in the page is not the order to read them in.
+ * @type {typeof Twin.transcriptAccessibility}
+ */
+export const transcriptAccessibility = (segments, label) => ({
+  role: 'region',
+  'aria-label': label,
+  'aria-owns': segments.map(lineId).join(' '),
+});

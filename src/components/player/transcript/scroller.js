@@ -1,0 +1,125 @@
+/** @import {FlashListRef} from '@shopify/flash-list' */
+/** @import {NativeScrollEvent, NativeSyntheticEvent} from 'react-native' */
+/** @import {Segment} from '../../../api/core/types.js' */
+import {Emitter} from '../../../api/core/emitter.js';
+
+// Shares of the view's height: where a line is brought to, and how far down it may end before it is.
+const RESTING_PLACE = 0.2;
+const LOWEST_PLACE = 0.8;
+const READER_SLACK = 32;
+
+/**
+ * Moves the transcript, and notices when the reader does. A scroll event does not say who caused it, but ours
+ * only ever close in on their goal, so one that moves away is the reader's.
+ */
+export function createScroller() {
+  /** @type {Emitter<'resized' | 'readerScrolled'>} */
+  const events = new Emitter();
+  /** @type {FlashListRef<Segment> | null} */
+  let list = null;
+  let isLoaded = false;
+  let jumpsInFlight = 0;
+  let lastViewSize = '';
+  /**
+   * Relative to a line, since the list shifts every offset as it measures the rows above.
+   * @type {{index: number, gap: number, closest: number} | null}
+   */
+  let goal = null;
+
+  /** @param {number} index */
+  function measure(index) {
+    const layout = isLoaded && list?.getLayout(index);
+    if (!list || !layout) {
+      return null;
+    }
+    const top = layout.y + list.getFirstItemOffset();
+    const gap = top - list.getAbsoluteLastScrollOffset();
+    return {top, gap, height: layout.height, viewHeight: list.getWindowSize().height};
+  }
+
+  /**
+   * Puts a line's top at a distance below the view's.
+   * @param {number} index
+   * @param {(place: NonNullable<ReturnType<typeof measure>>) => number} chooseGap
+   * @param {boolean} animated
+   */
+  async function bring(index, chooseGap, animated) {
+    const place = measure(index);
+    if (!list || !place) {
+      return;
+    }
+    const gap = chooseGap(place);
+    const distance = Math.abs(gap - place.gap);
+    goal = {index, gap, closest: distance};
+    if (distance > 1.5 * place.viewHeight) {
+      // The heights of rows that far off are guesses, which `scrollToIndex` corrects on its way.
+      jumpsInFlight += 1;
+      await list.scrollToIndex({index, viewOffset: -gap});
+      jumpsInFlight -= 1;
+    } else if (distance >= 1) {
+      list.scrollToOffset({offset: Math.max(0, place.top - gap), animated});
+    }
+  }
+
+  /** @param {NativeSyntheticEvent<NativeScrollEvent>} event */
+  function onScroll({nativeEvent: {contentOffset, contentSize, layoutMeasurement: view}}) {
+    const place = goal && measure(goal.index);
+    const viewSize = `${view.width} ${view.height}`;
+    const wasResized = lastViewSize !== '' && lastViewSize !== viewSize;
+    lastViewSize = viewSize;
+    if (!goal || !place || jumpsInFlight > 0 || wasResized) {
+      return;
+    }
+    const reachable = Math.max(0, Math.min(place.top - goal.gap, contentSize.height - view.height));
+    const distance = Math.abs(contentOffset.y - reachable);
+    goal.closest = Math.min(goal.closest, distance);
+    if (distance > goal.closest + READER_SLACK) {
+      events.emit('readerScrolled');
+    }
+  }
+
+  return {
+    subscribe: events.subscribe,
+
+    listProps: {
+      ref: (/** @type {FlashListRef<Segment> | null} */ mounted) => void (list = mounted),
+      onScroll,
+      onScrollBeginDrag: () => events.emit('readerScrolled'),
+      onLayout: () => events.emit('resized'),
+      onLoad() {
+        isLoaded = true;
+        events.emit('resized');
+      },
+    },
+
+    /**
+     * Text that holds still is easier to read and to tap, so a line that is well in view is left there.
+     * @type {(index: number, animated: boolean) => Promise<void>}
+     */
+    showLine: (index, animated) =>
+      bring(
+        index,
+        ({gap, height, viewHeight}) =>
+          gap >= 0 && gap + height <= viewHeight * LOWEST_PLACE
+            ? gap
+            : Math.max(0, Math.min(viewHeight * RESTING_PLACE, viewHeight - height)),
+        animated,
+      ),
+
+    /**
+     * Shows the whole line by the least move, or, if it is too tall, the part around a word.
+     * @type {(index: number, shareOfText: number, animated: boolean) => Promise<void>}
+     */
+    showWord: (index, shareOfText, animated) =>
+      bring(
+        index,
+        ({gap, height, viewHeight}) => {
+          const room = viewHeight - height;
+          return room >= 0 ? Math.min(Math.max(gap, 0), room) : room * shareOfText;
+        },
+        animated,
+      ),
+  };
+}
+
+/** @typedef {ReturnType<typeof createScroller>} Scroller */

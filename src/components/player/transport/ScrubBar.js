@@ -1,0 +1,137 @@
+/** @import {GestureResponderEvent} from 'react-native' */
+import {memo, useState} from 'react';
+import {View} from 'react-native';
+import {SKIP_SECONDS} from '../../../api/core/playback.js';
+import {
+  seekRequested,
+  selectHeadings,
+  selectPlayableSec,
+  selectPositionSec,
+  skipRequested,
+} from '../../../reducers/player.js';
+import {useAppDispatch, useAppSelector} from '../../hooks.js';
+import {formatClock} from '../../strings/format.js';
+import {useStrings} from '../../strings/index.js';
+import {makeStyles, radius, space, TOUCH_TARGET} from '../../theme.js';
+import {Text} from '../../ui/Text.js';
+import {chapterTitle} from '../labels.js';
+
+const TRACK_HEIGHT = 6;
+const THUMB_SIZE = 18;
+const ADJUSTMENTS = [{name: 'increment'}, {name: 'decrement'}];
+
+/** @type {(seconds: number, totalSec: number) => `${number}%`} */
+const share = (seconds, totalSec) => `${(100 * seconds) / (totalSec || 1)}%`;
+
+/**
+ * The only part of the Player that time redraws. A drag shows where it would land, and seeks on release.
+ * @param {{caption: string}} props
+ */
+export function ScrubBar({caption}) {
+  const styles = useStyles();
+  const t = useStrings();
+  const dispatch = useAppDispatch();
+  const headings = useAppSelector(selectHeadings);
+  const totalSec = Math.floor(useAppSelector(selectPlayableSec));
+  const playedSec = useAppSelector(state => Math.floor(selectPositionSec(state)));
+  const [width, setWidth] = useState(1);
+  const [drag, setDrag] = useState(/** @type {{left: number, pageX: number} | null} */ (null));
+
+  const fraction = drag && Math.min(Math.max((drag.pageX - drag.left) / width, 0), 1);
+  const shownSec = fraction === null ? playedSec : Math.round(fraction * totalSec);
+  const landing = drag && headings.findLast(({startSec}) => startSec !== null && startSec <= shownSec);
+
+  /** @param {GestureResponderEvent} event */
+  function grab({nativeEvent: {pageX, locationX}}) {
+    setDrag({left: pageX - locationX, pageX});
+    // On Android, this keeps native views from taking the touch.
+    return true;
+  }
+
+  function release() {
+    dispatch(seekRequested(shownSec));
+    setDrag(null);
+  }
+
+  return (
+    <View>
+      <View
+        testID="scrub"
+        accessible
+        tabIndex={0}
+        role="slider"
+        aria-label={t.player.position}
+        aria-valuemin={0}
+        aria-valuemax={totalSec}
+        aria-valuenow={shownSec}
+        aria-valuetext={t.player.positionOf(formatClock(shownSec), formatClock(totalSec))}
+        accessibilityActions={ADJUSTMENTS}
+        onAccessibilityAction={({nativeEvent}) =>
+          dispatch(skipRequested(nativeEvent.actionName === 'increment' ? SKIP_SECONDS : -SKIP_SECONDS))
+        }
+        onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
+        onStartShouldSetResponder={() => true}
+        onResponderTerminationRequest={() => false}
+        onResponderGrant={grab}
+        onResponderMove={({nativeEvent: {pageX}}) => setDrag(held => held && {...held, pageX})}
+        onResponderRelease={release}
+        onResponderTerminate={() => setDrag(null)}
+        style={styles.target}
+      >
+        <View style={styles.track}>
+          <View style={[styles.played, {width: share(shownSec, totalSec)}]} />
+          <ChapterMarks />
+          <View style={[styles.thumb, {left: share(shownSec, totalSec)}]} />
+        </View>
+      </View>
+      <View style={styles.times}>
+        <Text testID="elapsed" variant="caption" color="softInk" style={styles.time}>
+          {formatClock(shownSec)}
+        </Text>
+        <Text variant="caption" color={landing ? 'ink' : 'softInk'} numberOfLines={1} style={styles.caption}>
+          {landing ? chapterTitle(t, landing) : caption}
+        </Text>
+        <Text testID="duration" variant="caption" color="softInk" style={[styles.time, styles.end]}>
+          {formatClock(totalSec)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const ChapterMarks = memo(function Marks() {
+  const styles = useStyles();
+  const totalSec = useAppSelector(selectPlayableSec);
+  return useAppSelector(selectHeadings).map(({position, startSec}) =>
+    startSec ? (
+      <View key={position} testID="chapter-mark" style={[styles.mark, {left: share(startSec, totalSec)}]} />
+    ) : null,
+  );
+});
+
+const useStyles = makeStyles(colors => ({
+  target: {height: TOUCH_TARGET, justifyContent: 'center', cursor: 'pointer'},
+  track: {
+    height: TRACK_HEIGHT,
+    pointerEvents: 'none',
+    borderRadius: radius.round,
+    backgroundColor: colors.rule,
+  },
+  played: {height: '100%', borderRadius: radius.round, backgroundColor: colors.primary},
+  mark: {position: 'absolute', width: 3, height: '100%', backgroundColor: colors.ground},
+  thumb: {
+    position: 'absolute',
+    top: (TRACK_HEIGHT - THUMB_SIZE) / 2,
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    marginLeft: -THUMB_SIZE / 2,
+    borderWidth: 2,
+    borderColor: colors.onMarker,
+    borderRadius: radius.round,
+    backgroundColor: colors.marker,
+  },
+  times: {flexDirection: 'row', gap: space.sm, marginTop: -space.md, pointerEvents: 'none'},
+  time: {minWidth: 40, fontVariant: ['tabular-nums']},
+  end: {textAlign: 'right'},
+  caption: {flex: 1, textAlign: 'center'},
+}));
