@@ -95,3 +95,61 @@ export const storedFiles = page =>
     await walk(await (await navigator.storage.getDirectory()).getDirectoryHandle('data', {create: true}), '');
     return sizes;
   });
+
+/**
+ * Taps the first character of a match in a transcript line.
+ * @param {Page} page
+ * @param {number} index
+ * @param {RegExp} pattern
+ * @returns {Promise<string>} The text that matched.
+ */
+export async function tapText(page, index, pattern) {
+  const row = page.getByTestId(`segment-${index}`);
+  await row.scrollIntoViewIfNeeded();
+  const {x, y, text} = await row.getByTestId('line-text').evaluate((element, wanted) => {
+    const nodes = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
+    while (nodes.nextNode()) {
+      const match = wanted.exec(nodes.currentNode.textContent ?? '');
+      if (match) {
+        const range = document.createRange();
+        range.setStart(nodes.currentNode, match.index);
+        range.setEnd(nodes.currentNode, match.index + 1);
+        const box = range.getBoundingClientRect();
+        return {x: box.x + box.width / 2, y: box.y + box.height / 2, text: match[0]};
+      }
+    }
+    throw new Error(`The line does not hold ${wanted}`);
+  }, pattern);
+  await page.mouse.click(x, y);
+  return text;
+}
+
+/**
+ * An element of the screen in front; the screens under it stay in the page.
+ * @param {Page} page
+ * @param {string} testId
+ */
+export const shown = (page, testId) => page.getByTestId(testId).locator('visible=true');
+
+/**
+ * @param {Page} page
+ * @param {string | RegExp} text
+ */
+export const seeText = (page, text) =>
+  page.getByText(text, {exact: true}).locator('visible=true').first().waitFor();
+
+/**
+ * @param {Page} page
+ * @param {string} name
+ */
+export const press = (page, name) => page.getByRole('button', {name, exact: true}).last().click();
+
+/**
+ * @param {string} name
+ * @param {Uint8Array | Promise<Uint8Array>} bytes
+ */
+export const asFile = async (name, bytes) => ({
+  name,
+  mimeType: 'application/pdf',
+  buffer: Buffer.from(await bytes),
+});

@@ -1,0 +1,112 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {VIEWPORTS} from '../support/browser.js';
+import {goBack, makeEpisode, press, seeText, shown, startEpisode, storedFiles} from '../support/steps.js';
+import {siteForSuite} from '../support/suite.js';
+
+const site = await siteForSuite();
+
+/** The cards in reading order, which is not always their order in a recycled list. */
+const cards = page =>
+  shown(page, 'episode-card').evaluateAll(elements =>
+    elements
+      .map(card => ({
+        ...card.getBoundingClientRect().toJSON(),
+        title: card.querySelector('[data-testid="card-title"]').textContent,
+      }))
+      .sort((a, b) => a.top - b.top || a.left - b.left),
+  );
+
+async function expectEventually(read, expected) {
+  for (let tries = 0; tries < 200 && String(await read()) !== String(expected); tries++) {
+    await new Promise(resolve => setTimeout(resolve, 50));
+  }
+  assert.deepEqual(await read(), expected);
+}
+
+test('the grid searches, sorts and follows the window', async t => {
+  const page = await site.open(t);
+  // The cards matter here, not their audio.
+  site.standIn.fail('text', 'quota', {times: Infinity});
+  for (const title of ['第2回 ＤＮＡ', '第10回 ｶﾞﾗｽ', 'dna repair', 'Atoms']) {
+    await startEpisode(page, {title});
+    await page.getByTestId('retry').waitFor();
+    await goBack(page);
+  }
+  const expectTitles = expected =>
+    expectEventually(async () => (await cards(page)).map(({title}) => title), expected);
+
+  await expectTitles(['Atoms', 'dna repair', '第10回 ｶﾞﾗｽ', '第2回 ＤＮＡ']);
+  await page.getByTestId('sort-title').click();
+  await expectTitles(['Atoms', 'dna repair', '第2回 ＤＮＡ', '第10回 ｶﾞﾗｽ']);
+
+  for (const [viewport, columns] of [
+    [VIEWPORTS.portrait, 2],
+    [VIEWPORTS.narrow, 1],
+    [VIEWPORTS.landscape, 3],
+  ]) {
+    await page.setViewportSize(viewport);
+    await expectEventually(
+      async () => new Set((await cards(page)).map(({left}) => Math.round(left))).size,
+      columns,
+    );
+  }
+
+  await page.getByTestId('search').fill(' Dna');
+  await expectTitles(['dna repair', '第2回 ＤＮＡ']);
+  await page.getByTestId('search').fill('ガラス');
+  await expectTitles(['第10回 ｶﾞﾗｽ']);
+  await page.getByTestId('search').fill('.*');
+  await seeText(page, 'No titles match “.*”');
+});
+
+test('a card shows its facts and listening progress, and a long press renames it', async t => {
+  const page = await site.open(t);
+  await makeEpisode(page);
+  await page.getByTestId('seek-3').click();
+  await goBack(page);
+  const card = page.getByTestId('episode-card');
+  await card.getByLabel('Downloaded').waitFor();
+  await card.getByLabel('Listening progress').waitFor();
+  assert.match(
+    await card.innerText(),
+    /English[^]*photosynthesis\s+[456] min · \w{3} \d+, \d{4}\s+Ready\s+\d min left/,
+  );
+
+  await page.getByTestId('open-episode').click({delay: 900});
+  await press(page, 'Rename');
+  await page.getByTestId('title').fill('  ');
+  await press(page, 'Save');
+  await seeText(page, 'Enter a title.');
+  await page.getByTestId('title').fill('<img src=x> ' + '𠮷'.repeat(90));
+  await press(page, 'Save');
+  await page.getByTestId('title').waitFor({state: 'detached'});
+  await page.reload();
+  assert.equal(await page.getByTestId('card-title').innerText(), '<img src=x> ' + '𠮷'.repeat(68));
+});
+
+test('Delete asks first', async t => {
+  const page = await site.open(t);
+  await makeEpisode(page);
+  await page.goBack();
+  await page.getByTestId('episode-menu').click();
+  await press(page, 'Delete');
+  await seeText(page, 'Delete this episode?');
+  await press(page, 'Cancel');
+  await page.reload();
+  await page.getByLabel('Downloaded').waitFor();
+  assert.equal(Object.keys(await storedFiles(page)).length, 1);
+});
+
+test('a second tab says that the app is open elsewhere, and harms nothing', async t => {
+  const page = await site.open(t);
+  await makeEpisode(page);
+  const second = await page.context().newPage();
+  await second.goto(site.url);
+  await seeText(second, 'The app is open in another tab');
+
+  await page.close();
+  await press(second, 'Try again');
+  await second.getByLabel('Downloaded').waitFor();
+  assert.equal(await second.getByTestId('card-title').innerText(), 'photosynthesis');
+});
