@@ -18,7 +18,6 @@ import {useBackOut} from './useBackOut';
 
 /** @typedef {'side' | 'bottom'} Placement */
 
-const SIDE_WIDTH = 360;
 /** One height for every entry, so that the transcript stays put from tap to tap. */
 const BOTTOM_SHARE = 0.42;
 const MAX_BOTTOM_HEIGHT = 400;
@@ -120,7 +119,7 @@ function OpenSheet({placement, tap}) {
 
 const useStyles = makeStyles(colors => ({
   sheet: {backgroundColor: colors.paper},
-  side: {width: SIDE_WIDTH, borderLeftWidth: 1, borderColor: colors.rule},
+  side: {flex: 1},
   bottom: {borderTopWidth: 2, borderColor: colors.ink},
   header: {
     flexDirection: 'row',

@@ -2,10 +2,10 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import {useEffect, useState} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
-import {selectMarkedWord} from '../../../reducers/lookup.js';
-import {selectCurrentIndex, selectSeekCount} from '../../../reducers/player.js';
+import {lookupClosed, selectMarkedWord} from '../../../reducers/lookup.js';
+import {selectCurrentIndex, selectSeekCount, selectWantsToPlay} from '../../../reducers/player.js';
 import {selectMarkedSegment} from '../../../reducers/wordSteps.js';
-import {useAppSelector} from '../../hooks.js';
+import {useAppDispatch, useAppSelector} from '../../hooks.js';
 import {useStrings} from '../../strings/index.js';
 import {space} from '../../theme.js';
 import {Button} from '../../ui/Button.js';
@@ -25,9 +25,11 @@ function useMayAnimate() {
  */
 export function AutoScroll({scroller, scale}) {
   const t = useStrings();
+  const dispatch = useAppDispatch();
   const animated = useMayAnimate();
   const currentIndex = useAppSelector(selectCurrentIndex);
   const seekCount = useAppSelector(selectSeekCount);
+  const wantsToPlay = useAppSelector(selectWantsToPlay);
   const word = useAppSelector(selectMarkedWord);
   const wordLine = useAppSelector(selectMarkedSegment);
   const [yieldedAtSeek, setYieldedAtSeek] = useState(-1);
@@ -61,16 +63,21 @@ export function AutoScroll({scroller, scale}) {
     };
   }, [scroller, animated, wordIndex, shareOfText, lineIndex, seekCount, scale]);
 
+  function goBack() {
+    dispatch(lookupClosed());
+    setYieldedAtSeek(-1);
+  }
+
+  const isAway = word ? wantsToPlay && wordIndex !== currentIndex : !isFollowing;
   return (
-    !isFollowing &&
-    !word && (
+    isAway && (
       <View style={styles.float}>
         <Button
           testID="back-to-current"
           kind="marker"
           glyph={LocateFixed}
           label={t.player.backToCurrent}
-          onPress={() => setYieldedAtSeek(-1)}
+          onPress={goBack}
         />
       </View>
     )

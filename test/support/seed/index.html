@@ -1,0 +1,2 @@
+<!doctype html>
+<script type="module" src="./page.web.js"></script>

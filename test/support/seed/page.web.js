@@ -1,0 +1,40 @@
+import {BYTES_PER_SECOND, SAMPLE_RATE} from '../../../src/api/core/audioFormat.js';
+import {wavHeader} from '../../../src/api/generation/wav.js';
+import {createLibrary} from '../../../src/api/library/index.js';
+import {joinedAudioPath} from '../../../src/api/library/paths.js';
+import {Table} from '../../../src/api/library/table.js';
+import {device} from '../../../src/api/platform/device/index.web.js';
+import {files} from '../../../src/api/platform/files/index.web.js';
+import {writeStoredFile} from '../../../src/api/platform/files/opfs.web.js';
+import {sqlite} from '../../../src/api/platform/sqlite/index.web.js';
+
+const chapterTable = new Table('chapters', {json: ['pages'], flags: ['complete']});
+const lineTable = new Table('segments', {json: ['pages', 'sourceIds']});
+const sourceTable = new Table('researchSources');
+
+function* wavChunks({episode, lines}) {
+  const header = atob(wavHeader(Math.round(episode.durationSec * BYTES_PER_SECOND)));
+  yield Uint8Array.from(header, byte => byte.charCodeAt(0));
+  for (const {audioBytes, hertz} of lines) {
+    yield new Int16Array(audioBytes / 2).map(
+      (_, i) => 8000 * Math.sin((2 * Math.PI * hertz * i) / SAMPLE_RATE),
+    );
+  }
+}
+
+window.seed = async lessons => {
+  const library = createLibrary({sqlite, files, device});
+  await library.open();
+  for (const lesson of lessons) {
+    const episodeId = lesson.episode.id;
+    await library.episodes.add(lesson.episode, [
+      ...lesson.chapters.map(chapter => chapterTable.insert({episodeId, ...chapter})),
+      ...lesson.lines.map(({hertz: _, ...line}) => lineTable.insert({episodeId, ...line})),
+      ...lesson.sources.map(source => sourceTable.insert({episodeId, ...source})),
+    ]);
+    if (lesson.hasAudio) {
+      await writeStoredFile(joinedAudioPath(episodeId), wavChunks(lesson));
+    }
+  }
+  await library.sql.close();
+};
