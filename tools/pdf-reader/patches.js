@@ -9,11 +9,15 @@
  */
 const LOST_GLYPHS = [
   {
+    find: 'this.differences = properties.differences;',
+    put: '$& this.glyphName = code => properties.differences.get(code) ?? properties.builtInEncoding?.[code];',
+  },
+  {
     find: 'let unicode = this.toUnicode.get(charcode) || charcode;',
     put: String.raw`$&
-      if (typeof unicode === "number" || /^[\p{Cc}\p{Co}\uFFFD-\uFFFF]/u.test(unicode)) {
-        const parts = (this.differences.get(charcode) ?? "").split(".")[0].split("_");
-        const codes = parts.map(part => getUnicodeForGlyph(part.replace(/(small|oldstyle)$/, ""), getGlyphsUnicode()));
+      if (!this.composite && (typeof unicode === "number" || /^[\p{Cc}\p{Co}\uFFFD-\uFFFF]/u.test(unicode))) {
+        const parts = (this.glyphName(charcode) ?? "").replace(/\..*|(?<=.)(small|oldstyle|display|text|[bB]igg?)$/, "").split("_");
+        const codes = parts.map(part => getUnicodeForGlyph(part, getGlyphsUnicode()));
         if (codes.every(code => code > 0 && code <= 0x10ffff)) {
           unicode = String.fromCodePoint(...codes);
         }
@@ -26,7 +30,7 @@ const LOST_GLYPHS = [
 
 /**
  * Chrome, Google Docs and InDesign give the real text of such glyphs in an ActualText span, which pdf.js ignores.
- * The span's first glyph takes all of it, reversed if pdf.js is going to reverse it as right-to-left text.
+ * The span's first glyph takes all of it.
  * @type {Patch[]}
  */
 const ACTUAL_TEXT = [
@@ -34,10 +38,9 @@ const ACTUAL_TEXT = [
   {find: 'case OPS.beginMarkedContent:\n            flushTextContentItem();', put: '$& spans.push({});'},
   {
     find: 'case OPS.beginMarkedContentProps:\n            flushTextContentItem();',
-    put: String.raw`$& {
+    put: `$& {
       const actual = args[1] instanceof Dict && args[1].get("ActualText");
-      const text = typeof actual === "string" ? stringToPDFString(actual) : undefined;
-      spans.push({text: /^[\u0590-\u08ff]/.test(text) ? [...text].reverse().join("") : text});
+      spans.push({text: typeof actual === "string" ? stringToPDFString(actual) : undefined});
     }`,
   },
   {find: 'case OPS.endMarkedContent:\n            flushTextContentItem();', put: '$& spans.pop();'},
@@ -59,12 +62,26 @@ const WIDTHLESS_GLYPHS = [
   {find: 'if (scaledDim) {', put: String.raw`if (scaledDim || /^[\u2e80-\uffef]/.test(glyph.unicode)) {`},
 ];
 
+/**
+ * pdf.js reverses right-to-left text letter by letter, which also turns round the letters inside one ligature.
+ * @type {Patch[]}
+ */
+const RIGHT_TO_LEFT_LIGATURES = [
+  {
+    find: 'textChunk.str.push(glyphUnicode);',
+    put: String.raw`textChunk.str.push(/^[\u0590-\u08ff]/.test(glyphUnicode) ? [...glyphUnicode].reverse().join("") : glyphUnicode);`,
+  },
+];
+
 /** @param {string} source */
 export function patchPdfWorker(source) {
-  return [...LOST_GLYPHS, ...ACTUAL_TEXT, ...WIDTHLESS_GLYPHS].reduce((patched, {find, put}) => {
-    if (patched.split(find).length !== 2) {
-      throw new Error(`A patch in tools/pdf-reader/patches.js no longer applies to pdf.js: ${find}`);
-    }
-    return patched.replace(find, put);
-  }, source);
+  return [...LOST_GLYPHS, ...ACTUAL_TEXT, ...WIDTHLESS_GLYPHS, ...RIGHT_TO_LEFT_LIGATURES].reduce(
+    (patched, {find, put}) => {
+      if (patched.split(find).length !== 2) {
+        throw new Error(`A patch in tools/pdf-reader/patches.js no longer applies to pdf.js: ${find}`);
+      }
+      return patched.replace(find, put);
+    },
+    source,
+  );
 }

@@ -1,6 +1,7 @@
 /** Japanese and Chinese characters and punctuation, which take no spaces between them. For use inside `[…]`. */
 export const WIDE =
   '\\u2E80-\\u30FF\\u31F0-\\u9FFF\\uF900-\\uFAFF\\uFE10-\\uFE4F\\uFF01-\\uFF9F\\u{20000}-\\u{3FFFF}';
+export const HAS_WIDE = new RegExp(`[${WIDE}]`, 'u');
 
 // Radicals, ligatures, Arabic and vertical forms, and half-width kana. On all text, NFKC would turn x² into x2.
 const PRESENTATION_FORMS = /[\u2E80-\u2FDF\uFB00-\uFDFF\uFE10-\uFE4F\uFE70-\uFEFC\uFF61-\uFF9F]+/g;

@@ -9,7 +9,8 @@ const MIN_REPEATS = 3;
 const SAME_DEPTH_POINTS = 2.5;
 const LARGEST_HEADER_POINTS = 12.5;
 const PAGE_NUMBER =
-  /^[-–—(（[ ]*(?:(?:page|p\.) ?)?(?:\d{1,4}|[ivx]{1,6})(?: ?(?:\/|of) ?\d{1,4})?[-–—)）\] ]*(?:ページ|頁)?$/i;
+  /^[-–—(（[ ]*(?:page |p\. ?)?(?:\p{Nd}{1,4}|[ivx]{2,6}|i)(?: ?(?:\/|of) ?\d{1,4})?[-–—)）\] ]*(?:ページ|頁)?$/iu;
+const NUMBER_AT_END = /^\d+(?![.\d])|(?<![.\d])\d+$/;
 
 /**
  * Drops running headers, footers, page numbers and watermarks.
@@ -17,28 +18,36 @@ const PAGE_NUMBER =
  * @returns {Line[][]}
  */
 export function dropFurniture(pages) {
-  const allLines = pages.flatMap(page => page.lines);
-  if (!allLines.length) {
+  const pagesWithText = pages.filter(page => page.lines.length).length;
+  if (!pagesWithText) {
     return pages.map(() => []);
   }
-  const repeats = Math.max(2, Math.min(MIN_REPEATS, pages.length));
-  const margins = pages.flatMap((page, index) =>
-    marginLines(page).map(lines => lines.map(line => ({...line, page: index}))),
+  const margins = pages.flatMap((lined, page) =>
+    marginLines(lined).map(side => side.map(one => ({...one, page}))),
   );
   // Slide titles and chapter headings repeat too, but they stand out.
-  const largest = Math.max(LARGEST_HEADER_POINTS, 1.1 * typicalRun(allLines).size);
-  const modest = margins.flat().filter(({line}) => line.size <= largest);
-  const running = new Set(bySlot(modest).flatMap(slot => runningLines(slot, repeats)));
+  const largest = Math.max(LARGEST_HEADER_POINTS, 1.1 * typicalRun(pages.flatMap(page => page.lines)).size);
+  const slots = bySlot(
+    margins.flat().filter(({line}) => line.size <= largest || PAGE_NUMBER.test(line.text)),
+  );
+  const running = new Set(slots.flatMap(slot => runningLines(slot, pagesWithText)));
 
-  const furniture = new Set(watermarks(pages, repeats));
-  for (const margin of margins) {
-    const kept = margin.find(one => !running.has(one) && !(one.apart && PAGE_NUMBER.test(one.line.text)));
-    const dropped = margin.filter(one => !kept || one.depth < kept.depth + kept.line.size);
-    dropped
-      .filter(one => running.has(one) || (one.apart && PAGE_NUMBER.test(one.line.text)))
-      .forEach(({line}) => furniture.add(line));
-  }
+  const furniture = new Set([...margins.flatMap(margin => peel(margin, running)), ...watermarks(pages)]);
   return pages.map(page => page.lines.filter(line => !furniture.has(line)));
+}
+
+/**
+ * Takes furniture from the edge inwards, and stops at the first real text.
+ * @param {Candidate[]} margin
+ * @param {Set<Candidate>} running
+ */
+function peel(margin, running) {
+  const isLoneNumber = (/** @type {Candidate} */ one) =>
+    one.depth - margin[0].depth < SAME_DEPTH_POINTS && one.apart && PAGE_NUMBER.test(one.line.text);
+  const isFurniture = (/** @type {Candidate} */ one) => running.has(one) || isLoneNumber(one);
+  const text = margin.find(one => !isFurniture(one));
+  const limit = text ? text.depth + text.line.size : Infinity;
+  return margin.filter(one => isFurniture(one) && one.depth < limit).map(one => one.line);
 }
 
 /**
@@ -60,34 +69,49 @@ function bySlot(candidates) {
 }
 
 /**
- * Lines that repeat, or that count the pages. Where they fill most of a slot, the rest of it is the same header
- * with another section's title.
  * @param {Candidate[]} slot
- * @param {number} repeats
+ * @param {number} pageCount
  */
-function runningLines(slot, repeats) {
-  const recurring = (/** @type {(candidate: Candidate) => unknown} */ keyOf) =>
-    [...groupBy(slot, keyOf)]
-      .filter(([key, group]) => !Number.isNaN(key) && countPages(group.filter(one => one.apart)) >= repeats)
-      .flatMap(([, group]) => group);
-  const found = [
-    ...recurring(({line}) => line.text.replace(/\p{Nd}+/gu, '#').replace(/\s/g, '')),
-    ...recurring(({line, page}) => Number(/^\d+(?![.\d])|(?<![.\d])\d+$/.exec(line.text)?.[0]) - page),
+function runningLines(slot, pageCount) {
+  const few = Math.max(2, Math.min(MIN_REPEATS, pageCount));
+  const many = Math.max(few, pageCount / 3);
+  const apart = (/** @type {Candidate[]} */ lines) => lines.filter(one => one.apart);
+
+  const repeating = [
+    ...groupBy(slot, ({line}) => line.text.replace(/\p{Nd}+/gu, '#').replace(/\s/g, '')).values(),
+  ]
+    .filter(group => countPages(apart(group)) >= few)
+    .flat();
+  const numbered = slot.filter(({line}) => NUMBER_AT_END.test(line.text));
+  const counting = [
+    ...groupBy(numbered, ({line, page}) => Number(NUMBER_AT_END.exec(line.text)) - page).values(),
+  ]
+    .filter(group => countPages(group.filter(one => one.apart || PAGE_NUMBER.test(one.line.text))) >= many)
+    .flat();
+  const found = [...repeating, ...counting];
+
+  // Where the body's own first or last lines fall, a few will match by chance.
+  if (countPages(found) < countPages(slot) / 4) {
+    return [];
+  }
+  // A header that names the section changes too often to repeat, but keeps its place and type size.
+  const titled = found.filter(({line}) => !PAGE_NUMBER.test(line.text));
+  if (countPages(titled) < Math.max(many, countPages(slot) / 2)) {
+    return found;
+  }
+  return [
+    ...found,
+    ...apart(slot).filter(one => titled.some(({line}) => Math.abs(line.size - one.line.size) < 0.5)),
   ];
-  const isHeaderSlot = countPages(found) > countPages(slot) / 2;
-  return isHeaderSlot ? [...found, ...slot.filter(one => one.apart)] : found;
 }
 
 /** @param {{page: number}[]} lines */
 const countPages = lines => new Set(lines.map(line => line.page)).size;
 
-/**
- * @param {LinedPage[]} pages
- * @param {number} repeats
- */
-function watermarks(pages, repeats) {
+/** @param {LinedPage[]} pages */
+function watermarks(pages) {
   const slanted = pages.flatMap(({lines}, page) => lines.filter(isSlanted).map(line => ({line, page})));
   return [...groupBy(slanted, ({line}) => line.text).values()]
-    .filter(group => countPages(group) >= repeats)
+    .filter(group => countPages(group) >= Math.max(2, pages.length / 2))
     .flatMap(group => group.map(({line}) => line));
 }

@@ -1,20 +1,11 @@
+/** @import {English} from './english.js' */
 import {groupBy} from './statistics.js';
 
 const WORD = /[\p{L}\p{M}]+(?:-[\p{L}\p{M}]+)*/gu;
+const LONGEST_WORD = 40;
+const SOFT_HYPHEN = '\u00AD';
 const BROKEN_END = /[\p{L}\p{M}][-\u00AD]$/u;
-const CONJUNCTION = /^(?:and|or|to|und|oder)$/;
-/** The word list has only nouns, verbs, adjectives and adverbs. */
-const SMALL_WORDS =
-  'a an and as at by for from in of on the to up with without within whereas whenever themselves';
-
-/** What is taken off an inflected word, and what may have stood there. @type {[RegExp, string][]} */
-const INFLECTIONS = [
-  [/(?:s|es|ed|ing|ings|er|ers|est|ly|ness)$/, ''],
-  [/(?:s|ed|ing|er|ers|est)$/, 'e'],
-  [/s$/, ''],
-  [/(?:ies|ied|ier|iest|ily)$/, 'y'],
-  [/(.)\1(?:ed|ing|er|est)$/, '$1'],
-];
+const CONJUNCTION = /^(?:and|or|to|und|oder) /;
 
 /** @param {string} text */
 export const endsInHyphen = text => BROKEN_END.test(text.slice(-2));
@@ -23,10 +14,10 @@ export const endsInHyphen = text => BROKEN_END.test(text.slice(-2));
  * Tells a word broken at the end of a line (disci-plined) from a compound that happens to break at its own hyphen
  * (light-dependent). The document's own spelling decides first, then English.
  * @param {string[]} lines Every line of the document.
- * @param {string} englishWords Separated by spaces.
+ * @param {English} english
  * @returns {(before: string, after: string) => string} Joins a line that ends in a hyphen to the next.
  */
-export function createHyphenMender(lines, englishWords) {
+export function createHyphenMender(lines, english) {
   const whole = lines.map((line, index) => {
     const rest = index > 0 && endsInHyphen(lines[index - 1]) ? line.replace(/^\S+/, '') : line;
     return endsInHyphen(line) ? rest.slice(0, rest.lastIndexOf(' ') + 1) : rest;
@@ -38,38 +29,35 @@ export function createHyphenMender(lines, englishWords) {
   const seen = groupBy(spellings, word => word);
   const timesSeen = (/** @type {string} */ word) => seen.get(word)?.length ?? 0;
 
-  const english = new Set(`${SMALL_WORDS} ${englishWords}`.split(' '));
-  const isEnglish = (/** @type {string} */ word) =>
-    english.has(word) || INFLECTIONS.some(([ending, stem]) => english.has(word.replace(ending, stem)));
-
   /**
-   * @param {string} left The letters before the hyphen.
-   * @param {string} right Those after it.
+   * What stands where the line broke.
+   * @param {string} before Without its hyphen.
+   * @param {string} after
    */
-  function joint(left, right) {
+  function joint(before, after) {
+    const left = /[\p{L}\p{M}]*$/u.exec(before.slice(-LONGEST_WORD))?.[0];
+    const right = /^[\p{L}\p{M}]*/u.exec(after)?.[0];
+    if (!left || !right) {
+      return '-';
+    }
     const [head, tail] = [left.toLowerCase(), right.toLowerCase()];
     const [closed, hyphenated] = [timesSeen(head + tail), timesSeen(`${head}-${tail}`)];
     if (closed || hyphenated) {
       return closed >= hyphenated ? '' : '-';
     }
     const startsName = right[0] !== tail[0] && left !== left.toUpperCase();
-    if (!startsName && isEnglish(head + tail)) {
+    if (!startsName && english.hasWord(head + tail)) {
       return '';
     }
-    if (CONJUNCTION.test(right)) {
+    if (CONJUNCTION.test(after)) {
       return '- ';
     }
     const isAbbreviation = left.length === 1 || left === left.toUpperCase();
-    return startsName || isAbbreviation || (isEnglish(head) && isEnglish(tail)) ? '-' : '';
+    return startsName || isAbbreviation || (english.hasWord(head) && english.hasWord(tail)) ? '-' : '';
   }
 
   return (before, after) => {
     const stem = before.slice(0, -1);
-    const left = /[\p{L}\p{M}]*$/u.exec(stem.slice(-40))?.[0] ?? '';
-    const right = /^[\p{L}\p{M}]+/u.exec(after)?.[0];
-    if (before.endsWith('\u00AD')) {
-      return stem + after;
-    }
-    return stem + (right ? joint(left, right) : '-') + after;
+    return stem + (before.endsWith(SOFT_HYPHEN) ? '' : joint(stem, after)) + after;
   };
 }

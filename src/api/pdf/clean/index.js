@@ -4,10 +4,12 @@
 import {AppError} from '../../core/errors.js';
 import {MIN_SOURCE_CHARS} from '../../core/limits.js';
 import {tidy} from './characters.js';
+import {createEnglish} from './english.js';
 import {dropFurniture} from './furniture.js';
-import {isGarbled} from './garbled.js';
+import {findGarbled} from './garbled.js';
 import {createHyphenMender} from './hyphens.js';
 import {toLines} from './lines.js';
+import {dropCopies} from './overlays.js';
 import {mendPageBreaks, toParagraphs} from './paragraphs.js';
 import {dropRuby} from './ruby.js';
 import {toRuns} from './runs.js';
@@ -23,18 +25,19 @@ export function cleanDocument(drawn, englishWords) {
   const lined = drawn.map(({width, height, items}) => ({
     width,
     height,
-    lines: toLines(dropRuby(toRuns(items))),
+    lines: toLines(dropRuby(dropCopies(toRuns(items)))),
   }));
   const bodies = dropFurniture(lined);
+  const english = createEnglish(englishWords);
   const mendHyphen = createHyphenMender(
     bodies.flat().map(line => line.text),
-    englishWords,
+    english,
   );
   const texts = mendPageBreaks(
     bodies.map(lines => toParagraphs(lines, mendHyphen)),
     mendHyphen,
   );
-  const garbled = texts.map(isGarbled);
+  const garbled = findGarbled(texts, english);
   const pages = texts.map((text, page) => (garbled[page] ? '' : tidy(text)));
 
   const readable = pages.join('');

@@ -1,8 +1,8 @@
 /** @import {Line} from './types.js' */
-import {median} from './statistics.js';
+import {median, typicalRun} from './statistics.js';
 
 /** How far into the page a header or footer may reach. */
-const MARGIN_SHARE = 0.2;
+const MARGIN_SHARE = 0.25;
 
 /** @typedef {{width: number, height: number, lines: Line[]}} LinedPage */
 /** @typedef {'top' | 'bottom' | 'left' | 'right'} Side */
@@ -20,25 +20,31 @@ const MARGIN_SHARE = 0.2;
 const SIDES = ['top', 'bottom', 'left', 'right'];
 
 /**
- * The lines that run along each edge with nothing but such lines outside them, outermost first.
+ * The lines near each edge with nothing but such lines outside them, outermost first.
  * @param {LinedPage} page
  * @returns {MarginLine[][]} One list for each side.
  */
 export function marginLines(page) {
   const upright = page.lines.filter(line => !isSlanted(line));
-  const usualGap = Math.min(lineGap(upright), 1.2);
+
+  if (!upright.length) {
+    return [];
+  }
+  const body = typicalRun(upright);
 
   return SIDES.map(side => {
     const sideways = side === 'left' || side === 'right';
     const reach = MARGIN_SHARE * (sideways ? page.width : page.height);
     const runsAlong = (/** @type {Line} */ line) => quarterTurns(line) % 2 === (sideways ? 1 : 0);
+    const usualGap = runsAlong(body) ? Math.min(lineGap(upright), 1.2) : 0;
     const placed = upright
       .map(line => ({line, ...distances(line, side, page)}))
       .sort((a, b) => a.near - b.near);
     // A stamp up the side of the page may start below the footer, and does not make the footer body text.
-    const ordered = placed.filter(({line}) => runsAlong(line) || !isSideStamp(line, upright));
+    const ordered = placed.filter(({line}) => runsAlong(line) || !isSideStamp(line, body));
 
-    const bodyStart = ordered.findIndex(({line, far}) => !runsAlong(line) || far > reach);
+    // Short lines at the side of a page are labels and notes, which belong to the body.
+    const bodyStart = ordered.findIndex(({line, far}) => far > reach || (sideways && !runsAlong(line)));
     const outer = bodyStart < 0 ? ordered : ordered.slice(0, bodyStart);
     let inner = -Infinity;
     const gapFollows = outer.map(({line, far}, index) => {
@@ -63,9 +69,9 @@ const quarterTurns = line => Math.round(line.angle / 90) % 4;
 
 /**
  * @param {Line} line
- * @param {Line[]} lines
+ * @param {Line} body
  */
-const isSideStamp = (line, lines) => quarterTurns(line) === 3 && quarterTurns(lines[0]) !== 3;
+const isSideStamp = (line, body) => quarterTurns(line) === 3 && quarterTurns(body) !== 3;
 
 /**
  * The usual space between one line and the next, in ems.

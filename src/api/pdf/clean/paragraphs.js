@@ -1,15 +1,19 @@
 /** @import {Line} from './types.js' */
 import {WIDE} from './characters.js';
 import {endsInHyphen} from './hyphens.js';
+import {areParallel, haveSimilarSize} from './lines.js';
 import {lineGap} from './margins.js';
 
 /** @typedef {(before: string, after: string) => string} MendHyphen */
 
 const UNSPACED = `[${WIDE}\\u0E00-\\u0EFF—]`;
-const ENDS_UNSPACED = new RegExp(`${UNSPACED}$`, 'u');
+// An address or a range may also break after its punctuation.
+const ENDS_UNSPACED = new RegExp(`(?:${UNSPACED}|[\\p{L}\\d/][-–/@])$`, 'u');
 const STARTS_UNSPACED = new RegExp(`^${UNSPACED}`, 'u');
 const FIRST_WORD = new RegExp(`^[^\\s${WIDE}]*`, 'u');
-const LIST_ITEM = /^(?:[•◦▪■□●○◆◇▶►➢✓※①-⑳\p{Co}]|[-–*] |\d{1,2}[.)] )/u;
+const NARROWEST_COLUMN_EMS = 9.5;
+const WIDE_COLUMN_EMS = 20;
+const LIST_ITEM = /^(?:[•◦▪■□●○◆◇▶►▸➢✓※①-⑳\p{Co}]|[-–*] |\d{1,2}[.)] )/u;
 const SENTENCE_END = /[.!?:。．！？][”’"')）」』]?$/;
 
 /**
@@ -42,40 +46,47 @@ export function toParagraphs(lines, mendHyphen) {
  */
 function continues(lines, index, usualGap) {
   const [previous, line] = [lines[index - 1], lines[index]];
-  const sizeRatio = Math.max(previous.size, line.size) / Math.min(previous.size, line.size);
-  const startsLowerCase = /^\p{Ll}/u.test(line.text);
-  if (startsLowerCase && endsInHyphen(previous.text) && sizeRatio < 1.25) {
-    return true;
-  }
-  if (sizeRatio > 1.15 || Math.abs(previous.angle - line.angle) % 358 > 2 || LIST_ITEM.test(line.text)) {
+  const endsSentence = SENTENCE_END.test(previous.text);
+  const midSentence = !endsSentence && /^\p{Ll}/u.test(line.text);
+  if (
+    !areParallel(previous, line) ||
+    !haveSimilarSize(previous, line, midSentence ? 1.3 : undefined) ||
+    LIST_ITEM.test(line.text)
+  ) {
     return false;
   }
-  const gap = (line.across - previous.across) / line.size - 1;
-  const endsSentence = SENTENCE_END.test(previous.text);
-  if (gap < -1.5) {
-    const startsNextColumn = line.start > previous.end;
-    return startsNextColumn && !endsSentence && (startsLowerCase || STARTS_UNSPACED.test(line.text));
+  if (midSentence && endsInHyphen(previous.text)) {
+    return true;
   }
-  const aligned = line.start < previous.end && line.end > previous.start - 4 * line.size;
-  return aligned && gap < usualGap + (endsSentence ? 0.25 : 0.5) && wasFull(lines, index);
+  const gap = (line.across - previous.across) / line.size - 1;
+  const startsNextColumn = gap < -1.5 && line.start > previous.end && !endsSentence;
+  const follows = gap > -0.5 && gap < usualGap + (endsSentence ? 0.25 : 0.75);
+  const overlaps = line.start < previous.end && line.end > previous.start - 4 * line.size;
+  return (startsNextColumn || (follows && overlaps)) && wrapped(lines, index, midSentence);
 }
 
 /**
- * Whether the line before this one had no room for its first word, which means that it wrapped.
+ * Whether the line before this one ended for lack of room, not because its writer ended it.
  * @param {Line[]} lines
  * @param {number} index
+ * @param {boolean} midSentence
  */
-function wasFull(lines, index) {
+function wrapped(lines, index, midSentence) {
   const [previous, line] = [lines[index - 1], lines[index]];
-  const column = lines
-    .slice(Math.max(0, index - 3), index + 2)
-    .filter(
-      other => other.start < previous.end && Math.abs(other.size - previous.size) < 0.1 * previous.size,
-    );
-  const room = Math.max(previous.end, ...column.map(other => other.end)) - previous.end;
+  const neighbours = lines
+    .slice(Math.max(0, index - 4), index + 3)
+    .filter(other => other !== previous && haveSimilarSize(other, previous))
+    .filter(other => other.start < previous.end && other.end > previous.start);
   const firstWord =
     ((FIRST_WORD.exec(line.text)?.[0].length ?? 0) * (line.end - line.start)) / line.text.length;
-  return room < firstWord + 2.5 * line.size;
+  const slack = firstWord + 2.2 * line.size;
+  const reachesEdge = neighbours.every(other => other.end - previous.end < slack);
+  // The longest of a few short lines reaches the edge too, so a short line needs more evidence.
+  const ems = (previous.end - previous.start) / previous.size;
+  const sharesEdge = neighbours.some(other => Math.abs(other.end - previous.end) < 0.6 * line.size);
+  return (
+    reachesEdge && (ems > WIDE_COLUMN_EMS || (ems > NARROWEST_COLUMN_EMS && (sharesEdge || midSentence)))
+  );
 }
 
 /**

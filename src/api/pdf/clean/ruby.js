@@ -1,9 +1,11 @@
 /** @import {Run} from './types.js' */
+import {HAS_WIDE} from './characters.js';
+import {haveSimilarSize} from './lines.js';
 import {groupBy} from './statistics.js';
 
 const MAX_RUBY_SCALE = 0.67;
-const KANA = /^[\s\u3041-\u30FF]+$/;
-const EMPHASIS_DOTS = /^[\s・、•●○◦▲△◉]+$/;
+const KANA = /^[\s\u3041-\u30FF]*[\u3041-\u30FA\u30FC][\s・]*$/;
+const EMPHASIS_DOTS = /^[\s・、﹅﹆•●○◦▲△◉]+$/;
 const TAKES_RUBY = /[\p{Script=Han}\p{Script=Latin}\p{N}]/u;
 
 /**
@@ -17,15 +19,33 @@ export function dropRuby(runs) {
 
   /** @param {Run} run */
   function isRuby(run) {
-    const isDots = EMPHASIS_DOTS.test(run.text);
-    const annotates = (/** @type {Run} */ base) =>
-      run.start < base.end + base.size &&
-      run.end > base.start - base.size &&
-      (isDots || TAKES_RUBY.test(base.text));
-    return (isDots || KANA.test(run.text)) && rows.some(row => ridesOn(run, row[0]) && row.some(annotates));
+    const takesIt = KANA.test(run.text) ? TAKES_RUBY : EMPHASIS_DOTS.test(run.text) && HAS_WIDE;
+    const isNear = (/** @type {Run} */ base) =>
+      run.start < base.end + base.size && run.end > base.start - base.size;
+    return (
+      takesIt &&
+      rows.some(row => ridesOn(run, row[0]) && row.some(base => isNear(base) && takesIt.test(base.text)))
+    );
   }
 
-  return runs.filter(run => !isRuby(run));
+  return runs.filter(
+    (run, index) => isProse(runs[index - 1], run) || isProse(run, runs[index + 1]) || !isRuby(run),
+  );
+}
+
+/**
+ * Kana that run on into other characters of their own size belong to a line of small print.
+ * @param {Run | undefined} first
+ * @param {Run | undefined} second
+ */
+function isProse(first, second) {
+  if (!first || !second || !haveSimilarSize(first, second) || !TAKES_RUBY.test(first.text + second.text)) {
+    return false;
+  }
+  return (
+    Math.abs(first.across - second.across) < 0.2 * first.size &&
+    Math.abs(second.start - first.end) < 0.4 * first.size
+  );
 }
 
 /**

@@ -1,5 +1,5 @@
 /** @import {Item, Run} from './types.js' */
-import {restoreCharacters, WIDE} from './characters.js';
+import {HAS_WIDE, restoreCharacters, WIDE} from './characters.js';
 import {sum} from './statistics.js';
 
 const DOWN = 90;
@@ -7,7 +7,6 @@ const DOWN = 90;
 const MIDDLE = 0.38;
 const TOP = 0.88;
 
-const HAS_WIDE = new RegExp(`[${WIDE}]`, 'u');
 // pdf.js takes loose letter spacing for spaces.
 const SPACE_BETWEEN_WIDE = new RegExp(`(?<=[${WIDE}]) (?=[${WIDE}])`, 'gu');
 

@@ -1,0 +1,78 @@
+/** Glyphs that are drawn over or above others, and mean something else when they are simply put in a row. */
+
+/** @import {Run} from './types.js' */
+import {groupBy} from './statistics.js';
+
+const ACCENTS = '`´ˆ˜¯˘˙¨˚˝ˇ¸˛';
+const COMBINING = '\u0300\u0301\u0302\u0303\u0304\u0306\u0307\u0308\u030A\u030B\u030C\u0327\u0328';
+const LEVEL = '0123456789+-−';
+const RAISED = '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻';
+
+/**
+ * TeX draws an accent and its letter one over the other.
+ * @param {string} line
+ * @param {string} text Starts before `line` has ended.
+ * @returns {string | null} Both, joined. Null when there is no accent where they meet.
+ */
+export function withAccent(line, text) {
+  const before = COMBINING[ACCENTS.indexOf(line[line.length - 1])];
+  if (before && /^\p{L}/u.test(text)) {
+    const [letter, ...rest] = text;
+    return line.slice(0, -1) + letter.replace('ı', 'i') + before + rest.join('');
+  }
+  const after = COMBINING[ACCENTS.indexOf(text[0])];
+  return after ? line + after + text.slice(1) : null;
+}
+
+/**
+ * Shadows, outlines and imitation bold draw the same text again, almost in the same place.
+ * @param {Run[]} runs
+ */
+export function dropCopies(runs) {
+  const byText = groupBy(runs, run => run.text.trim());
+  return runs.filter(run => {
+    const near = (/** @type {Run} */ other) =>
+      Math.hypot(other.start - run.start, other.across - run.across) < 0.12 * run.size;
+    return byText.get(run.text.trim())?.find(near) === run;
+  });
+}
+
+/**
+ * Takes off a copy that pdf.js has run together with the text after it.
+ * @param {string} line
+ * @param {string} text
+ * @param {number} overlap The share of `text` that lies over `line`.
+ * @returns {string | null} Both, joined. Null when `text` repeats nothing.
+ */
+export function withoutOverprint(line, text, overlap) {
+  const covered = overlap * text.length;
+  for (let count = Math.min(text.length, Math.floor(covered * 1.4)); count > covered * 0.7; count--) {
+    if (line.endsWith(text.slice(0, count))) {
+      return line + text.slice(count);
+    }
+  }
+  return null;
+}
+
+/**
+ * Writes raised numbers as superscripts. Left on the line, the 23 of 10²³ would read as 1023.
+ * @param {Run[]} runs One line's.
+ * @param {Run} base The line's largest.
+ */
+export function markSuperscripts(runs, base) {
+  const raised = runs.map(run => run.size < 0.85 * base.size && base.across - run.across > 0.15 * base.size);
+  /** @type {Run[][]} */
+  const groups = [];
+  runs.forEach((run, index) =>
+    raised[index] === raised[index - 1] ? groups[groups.length - 1].push(run) : groups.push([run]),
+  );
+
+  return groups.flatMap(group => {
+    const first = runs.indexOf(group[0]);
+    // A fraction's numerator is raised too, but stands clear of what comes before it.
+    const attached = first === 0 || group[0].start - runs[first - 1].end < 0.1 * base.size;
+    return raised[first] && attached && group.every(run => /^[\d+−\- ]+$/.test(run.text))
+      ? group.map(run => ({...run, text: run.text.replace(/\S/g, sign => RAISED[LEVEL.indexOf(sign)])}))
+      : group;
+  });
+}
