@@ -1,5 +1,11 @@
 /** @import {Language} from '../../api/core/types.js' */
 import {Platform} from 'react-native';
+import {getLocales} from 'react-native-localize';
+
+// React Native cannot tell the system a text's language, and a system in any other language draws kanji in
+// their Chinese forms. Naming a font settles it. Android has no name for its own, so its build ships one.
+const ANDROID_STYLE = getLocales()[0].languageCode === 'ja' ? {} : {fontFamily: 'NotoSansJP'};
+const JAPANESE_STYLE = Platform.OS === 'ios' ? {fontFamily: 'Hiragino Sans'} : ANDROID_STYLE;
 
 /**
  * Marks text with its language, so that kanji get Japanese glyphs and a screen reader the right voice.
@@ -8,5 +14,5 @@ import {Platform} from 'react-native';
  */
 export const languageProps = language => ({
   props: {accessibilityLanguage: language},
-  style: language === 'ja' && Platform.OS === 'ios' ? {fontFamily: 'Hiragino Sans'} : {},
+  style: language === 'ja' ? JAPANESE_STYLE : {},
 });

@@ -12,6 +12,7 @@ const HERMESC = inProject(
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
   'hermesc',
 );
+const COMPOSE_MAPS = inProject('node_modules/react-native/scripts/compose-source-maps.js');
 const HERMES_BYTECODE_MAGIC = 0x1f1903c103bc1fc6n;
 
 const NOT_FOR_TABLETS = /\.web\.\w+$|^(tools|test|web|bin)\/|\/page\//;
@@ -44,32 +45,15 @@ const BUILD_RELEASE = {
       inAndroid,
     );
     const bundle = path.join(OUTPUT, 'index.android.bundle');
+    const bytecode = `${bundle}.hbc`;
     await run([
-      ...[
-        'node',
-        cli,
-        'export:embed',
-        '--platform',
-        'android',
-        '--dev',
-        'false',
-        '--reset-cache',
-        '--minify',
-        'false',
-      ],
-      ...[
-        '--entry-file',
-        entry,
-        '--bundle-output',
-        bundle,
-        '--assets-dest',
-        OUTPUT,
-        '--sourcemap-output',
-        map,
-      ],
+      ...['node', cli, 'export:embed', '--platform', 'android', '--dev', 'false', '--reset-cache'],
+      ...['--entry-file', entry, '--bundle-output', bundle, '--assets-dest', OUTPUT],
+      ...['--sourcemap-output', `${bundle}.map`, '--minify', 'false'],
     ]);
-    await run([HERMESC, '-w', '-emit-binary', '-O', '-out', `${bundle}.hbc`, bundle]);
-    return `${bundle}.hbc`;
+    await run([HERMESC, '-w', '-emit-binary', '-O', '-output-source-map', '-out', bytecode, bundle]);
+    await run(['node', COMPOSE_MAPS, `${bundle}.map`, `${bytecode}.map`, '-o', map]);
+    return bytecode;
   },
 };
 

@@ -1,0 +1,76 @@
+import {outcomeOf} from './helpers.js';
+
+const byName = entries => entries.sort((a, b) => a.name.localeCompare(b.name));
+
+export const fileCases = {
+  'writes pieces that are each padded, and makes the folders': {
+    async run({files}) {
+      await files.write('pieces/deep/a.bin', [btoa('a'), btoa('bc'), '', btoa('def')]);
+      return files.size('pieces/deep/a.bin');
+    },
+    expected: 6,
+  },
+
+  'replaces a longer file, even with nothing': {
+    async run({files}) {
+      await files.write('replace/a.bin', [btoa('a long first version')]);
+      await files.write('replace/a.bin', [btoa('short')]);
+      const shorter = await files.size('replace/a.bin');
+      await files.write('replace/a.bin', []);
+      return [shorter, await files.size('replace/a.bin')];
+    },
+    expected: [5, 0],
+  },
+
+  'joins other files from an offset, whatever their size': {
+    async run({files}) {
+      await files.write('join/large.bin', [btoa('x'.repeat(2 * 1024 * 1024 + 44))]);
+      await files.write('join/header-only.bin', [btoa('x'.repeat(44))]);
+      const parts = ['join/large.bin', 'join/header-only.bin'].map(path => ({path, start: 44}));
+      await files.write('join/all.bin', [btoa('head'), ...parts, btoa('tail')]);
+      return files.size('join/all.bin');
+    },
+    expected: 2 * 1024 * 1024 + 8,
+  },
+
+  'rejects a join of a missing file': {
+    run: ({files}) => outcomeOf(files.write('gap/all.bin', [{path: 'gap/missing.bin', start: 0}])),
+    expected: 'rejected',
+  },
+
+  'lists files with their sizes, and folders with none': {
+    async run({files}) {
+      await files.write('list/a.bin', [btoa('abc')]);
+      await files.write('list/inner/b.bin', [btoa('abcd')]);
+      return byName(await files.list('list'));
+    },
+    expected: [
+      {name: 'a.bin', size: 3, isFolder: false},
+      {name: 'inner', size: 0, isFolder: true},
+    ],
+  },
+
+  'takes a missing path calmly': {
+    run: async ({files}) => [
+      await files.size('nowhere/a.bin'),
+      await files.list('nowhere/inner'),
+      await outcomeOf(files.remove('nowhere/inner')),
+    ],
+    expected: [null, [], 'resolved'],
+  },
+
+  'removes a whole folder, and nothing beside it': {
+    async run({files}) {
+      await files.write('remove/one/inner/a.bin', [btoa('a')]);
+      await files.write('remove/one-more/a.bin', [btoa('a')]);
+      await files.remove('remove/one');
+      return (await files.list('remove')).map(({name}) => name);
+    },
+    expected: ['one-more'],
+  },
+
+  'counts free space in bytes': {
+    run: async ({files}) => (await files.freeBytes()) > 10_000_000,
+    expected: true,
+  },
+};

@@ -1,0 +1,39 @@
+/** react-native-webview's native view. It shows no page, but runs the PDF reader's own worker on a thread. */
+import {existsSync} from 'node:fs';
+import {fileURLToPath} from 'node:url';
+import {useEffect, useEffectEvent, useImperativeHandle, useRef} from 'react';
+import {View} from 'react-native';
+import {requireOutside} from '../outside.js';
+import {isIos, tablet} from './tablet.js';
+
+const {createNodePdf} = requireOutside('./test/platform/pdf.js');
+
+export const commands = {postMessage: (view, message) => view.send(message)};
+
+/** Unless told otherwise, Android's WebView opens no file but the app's assets. */
+const fileAt = uri =>
+  isIos
+    ? fileURLToPath(uri)
+    : uri.startsWith('file:///android_asset/') && uri.replace(/.*android_asset/, tablet.folders.app);
+
+export function NativeWebView({ref, newSource: {uri}, onMessage, onLoadingError}) {
+  const reader = useRef(null);
+  const deliver = useEffectEvent(data => onMessage({nativeEvent: {data}}));
+  const fail = useEffectEvent(() =>
+    onLoadingError({nativeEvent: {url: uri}, persist() {}, isDefaultPrevented: () => true}),
+  );
+
+  useImperativeHandle(ref, () => ({send: message => reader.current.send(message)}), []);
+  useEffect(() => {
+    if (!uri.startsWith('file:')) {
+      return;
+    }
+    if (!existsSync(fileAt(uri))) {
+      return fail();
+    }
+    reader.current = createNodePdf().start({onMessage: deliver, onCrash: fail});
+    return reader.current.stop;
+  }, [uri]);
+
+  return <View testID="web-view" accessibilityHint={uri} />;
+}
