@@ -57,8 +57,8 @@ export async function openStudio(t, options = {}) {
     await generation.stop();
     await service.close();
   });
-  const service = await startStandIn(options.service);
-  const folder = tempFolder(t);
+  const service = options.standIn ?? (await startStandIn(options.service));
+  const folder = options.folder ?? tempFolder(t);
   const platform = {
     device: createNodeDevice(),
     files: createNodeFiles(folder),

@@ -35,7 +35,7 @@ export function createAccess({device, files, network, secrets}, {serviceUrl, dem
 
   /** @param {Models & {demo: boolean}} episode */
   async function clientFor(episode) {
-    const [baseUrl, key] = episode.demo ? [demoUrl, 'demo'] : [serviceUrl, await secrets.readKey()];
+    const [baseUrl, key] = episode.demo ? [demoUrl, 'no-key-needed'] : [serviceUrl, await secrets.readKey()];
     if (!baseUrl || !key) {
       throw new AppError('key-missing');
     }

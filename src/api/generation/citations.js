@@ -6,7 +6,7 @@ import {toPlainSpeech} from './lineChecks.js';
 const MAX_SNIPPET_CHARS = 500;
 const WEB_ADDRESS = /^https?:\/\/([^\s/?#]+)\S*$/i;
 const CITATION_LINK = /\(?\[[^\]]*\]\(\S*\)/g;
-const SENTENCE_BREAK = /\n|(?<=[.!?])\s+(?=[A-Z])|(?<=[。！？])/;
+const SENTENCE_BREAK = /\n|(?<=[.!?])\s+(?![a-z\d])|(?<=[。！？])/;
 
 /**
  * The pages that a search really cited. An address that the model merely wrote is never taken.

@@ -37,7 +37,11 @@ export async function saveEpisode({draft, files, library}, signal) {
   const durationSec = audioBytes / BYTES_PER_SECOND;
   const parts = draft.lines.map(line => ({path: partPath(id, line), start: WAV_HEADER_BYTES}));
 
-  await files.write(joinedAudioPath(id), [wavHeader(audioBytes), ...parts]);
+  await files.write(joinedAudioPath(id), [wavHeader(audioBytes), ...parts]).catch(async error => {
+    // On a full disk, half a file would keep the room that is needed to record the failure.
+    await files.remove(joinedAudioPath(id));
+    throw error;
+  });
   if (!(await library.storage.hasAudio({id, durationSec}))) {
     throw new AppError('audio-missing');
   }

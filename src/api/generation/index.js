@@ -63,8 +63,8 @@ export function createGeneration(platform, library, playback, endpoints, timing 
     await queue.stop(id);
     /** @type {Partial<Episode>} */
     const changes = {status: 'generating', failure: null};
-    // An episode keeps its models, unless one has gone or none of its audio is left to match.
-    if (episode.failure?.code === 'model-unavailable' || episode.status !== 'failed') {
+    // An episode keeps its models, unless the service turned one down or none of its audio is left to match.
+    if (!episode.failure || ['model-unavailable', 'rejected'].includes(episode.failure.code)) {
       Object.assign(changes, await currentModels());
     }
     if (skipResearch && episode.research === 'pending') {
@@ -86,7 +86,10 @@ export function createGeneration(platform, library, playback, endpoints, timing 
     const episode = await library.episodes.get(id);
     if (episode && (wasRunning || episode.status !== 'ready')) {
       await runner.releaseFiles(id);
-      await discardAudio(library, episode, {status: 'cancelled', failure: null});
+      await discardAudio(library, episode, {status: 'cancelled', failure: null}).catch(async error => {
+        await runner.markFailed(id, error);
+        throw error;
+      });
       await library.removals.finishAll(episodeFolder(id));
     }
   }

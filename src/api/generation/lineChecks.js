@@ -7,24 +7,28 @@ import {nominalSeconds} from './length.js';
 // Twice the longest turn that is asked for.
 const MAX_LINE_SEC = 36;
 
-const STAGE_CUES =
-  'laugh|chuckl|sigh|paus|music|smil|cough|clears throat|applause|excited|whisper|sound effect|笑|ため息|間を|音楽|効果音|拍手|BGM';
+const STAGE_CUES = [
+  '(\\w+ )?(laugh(s|ing|ter)|chuckles|sighs|pauses?|smiles|coughs|clears throat|applause|whispers)( \\w+ly)?',
+  '(\\w+ )?music( fades| plays)?( in| out)?',
+  '苦?笑[いう]?|ため息|間|拍手|効果音|BGM',
+].join('|');
 
 /** @type {[RegExp, string][]} */
 const NOT_SPEECH = [
   [/!?\[([^\]]*)\]\([^)]*\)/g, '$1'], // A Markdown link keeps its words
   [/[(（<]?(https?:\/\/|www\.)[!-~]*[\w/][)）>]?/g, ''],
   [/^\s*(#+|[-*•>])\s+/gm, ''], // Headings, bullets and quotes
-  [new RegExp(`[(（*]\\s*(\\w+ )?(${STAGE_CUES})[^)）*]{0,16}[)）*]`, 'gi'), ''],
-  [/(?<!\w)\[[^\]]*\]|【[^】]*】/g, ''], // Directions and citation marks, but not the index in a[i]
+  [new RegExp(`[(（](${STAGE_CUES})[)）]|(?<!\\*)\\*(${STAGE_CUES})\\*`, 'gi'), ''],
+  [/(?<!\w)\[(\d+|\p{L}{2}[^\]]*)\]|【[^】]*】/gu, ''], // Citation marks and directions, but not a[i] or [0, 1]
   [/(?<![A-Za-z\d])(\*{1,3}|_{1,2}|~~)(?=\S)(.+?)(?<=\S)\1(?![A-Za-z\d])/g, '$2'], // Emphasis, but not 2*3*4
   [/`|\*\*|\p{Emoji_Presentation}|\uFE0F/gu, ''],
-  [/^\s*((Host|Speaker|ホスト)\s?)?[AB]\s?[:：]/, ''],
+  [/^\s*((Host|Speaker|ホスト)\s?)?[AB](: |：)/, ''],
   [/\s+/g, ' '],
   [/ ([,.!?、。])(?!\w)/g, '$1'],
 ];
 
-const JAPANESE = /[\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Han}]/gu;
+const JAPANESE = /[\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Han}ー]/gu;
+const ACRONYMS = /\b[A-Z]+\b/g;
 const KANA = /[\p{Script=Hiragana}\p{Script=Katakana}]/u;
 // No long English line lacks all of these, and other languages in Latin letters have none of them.
 const ENGLISH =
@@ -48,7 +52,11 @@ export const toPlainSpeech = text =>
  */
 export function isInLanguage(text, language) {
   const japanese = text.match(JAPANESE)?.length ?? 0;
-  const words = text.replace(JAPANESE, ' ').match(/\p{L}+/gu)?.length ?? 0;
+  const words =
+    text
+      .replace(JAPANESE, ' ')
+      .replace(ACRONYMS, '')
+      .match(/\p{L}+/gu)?.length ?? 0;
   if (language === 'ja') {
     return japanese >= words && (japanese < 12 || KANA.test(text));
   }
@@ -58,7 +66,7 @@ export function isInLanguage(text, language) {
 /**
  * A turn as it will be spoken. One that is far too long keeps only its first sentences.
  * @param {unknown} written
- * @param {Pick<Episode, 'language' | 'demo'>} episode The demo cannot translate, so it speaks the PDF's language.
+ * @param {Pick<Episode, 'language' | 'demo'>} episode The demo reads the PDF's own sentences, as they are.
  * @returns {{text: string, shortened: boolean}}
  */
 export function checkLine(written, {language, demo}) {

@@ -60,6 +60,8 @@ export function createRunner({device, files}, library, playback, access) {
   }
 
   return {
+    markFailed,
+
     /** @type {Work} */
     async work(id, signal, onSteps) {
       try {

@@ -13,6 +13,9 @@ const SHORTEST = 0.55;
 const LONGEST = 3;
 const SLACK_SEC = 3;
 
+const ENDS_ON_QUESTION = /([?？]|か。)$/;
+const GOES_ON_AFTER_QUESTION = /([?？]|か。)\s*[\p{L}\p{N}][^?？]*$(?<!か。)/u;
+
 /** @param {string} text */
 const fold = text =>
   text
@@ -35,7 +38,7 @@ export function fidelityOf(take, line, language) {
     return 1;
   }
   // Even a brief answer, such as a "Yes" after the question, is no rewording.
-  const answered = /[?？]\s*$/.test(line) && /[?？]\s*[\p{L}\p{N}][^?？]*$/u.test(take.transcript);
+  const answered = ENDS_ON_QUESTION.test(line) && GOES_ON_AFTER_QUESTION.test(take.transcript);
   return answered ? 0 : 1 - distance(asked, said) / Math.max(asked.length, said.length);
 }
 
@@ -47,7 +50,6 @@ function hasPlausibleLength({audio, transcript}, language) {
   const seconds = countBytes(audio) / BYTES_PER_SECOND;
   // In Japanese, a word in Latin letters is said much faster than as many kana.
   const least = nominalSeconds(transcript.replace(/[a-z]+/gi, 'x'), language) * SHORTEST;
-  const most =
-    nominalSeconds(transcript.replace(/\p{Script=Han}|\d/gu, '$& '), language) * LONGEST + SLACK_SEC;
+  const most = nominalSeconds(transcript, language) * LONGEST + SLACK_SEC;
   return seconds >= least && seconds <= most;
 }

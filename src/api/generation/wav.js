@@ -3,6 +3,8 @@ import {BYTES_PER_SECOND, SAMPLE_RATE, WAV_HEADER_BYTES} from '../core/audioForm
 
 /** The pause that ends each segment. */
 export const PAUSE_SEC = 0.3;
+const PAUSE = 'AAAA'.repeat((PAUSE_SEC * BYTES_PER_SECOND) / 3);
+const ZERO_BYTE = 'AA==';
 
 // Of 32,768. Speech peaks far above this, and a silent line's hiss far below.
 const QUIETEST_SPEECH = 300;
@@ -31,8 +33,14 @@ export function wavHeader(audioBytes) {
   return header.toString('base64');
 }
 
+/**
+ * Not `Buffer.byteLength`, which off Node decodes the whole piece.
+ * @param {string} piece
+ */
+const bytesIn = piece => (piece.length / 4) * 3 - Number(piece.endsWith('=')) - Number(piece.endsWith('=='));
+
 /** @param {string[]} audio Pieces of base64. */
-export const countBytes = audio => audio.reduce((sum, piece) => sum + Buffer.byteLength(piece, 'base64'), 0);
+export const countBytes = audio => audio.reduce((sum, piece) => sum + bytesIn(piece), 0);
 
 /**
  * A segment's file: header, speech and pause. The pause evens out a half sample, which would turn all later
@@ -41,9 +49,9 @@ export const countBytes = audio => audio.reduce((sum, piece) => sum + Buffer.byt
  */
 export function segmentFile(audio) {
   const speechBytes = countBytes(audio);
-  const pause = Buffer.alloc(PAUSE_SEC * BYTES_PER_SECOND + (speechBytes % 2));
-  const audioBytes = speechBytes + pause.length;
-  return {audioBytes, pieces: [wavHeader(audioBytes), ...audio, pause.toString('base64')]};
+  const pause = speechBytes % 2 === 0 ? PAUSE : PAUSE + ZERO_BYTE;
+  const audioBytes = speechBytes + bytesIn(pause);
+  return {audioBytes, pieces: [wavHeader(audioBytes), ...audio, pause]};
 }
 
 /**
@@ -61,7 +69,7 @@ export function hasSound(audio) {
         }
       }
     }
-    bytesBefore += countBytes([piece]);
+    bytesBefore += bytesIn(piece);
   }
   return false;
 }

@@ -1,0 +1,128 @@
+import assert from 'node:assert/strict';
+import {describe, test} from 'node:test';
+import {openStudio} from '../support/studio.js';
+
+const ALWAYS = {times: Infinity};
+// A Short episode: the plan, two chapters and the close.
+const CLEAN_CALLS = 4;
+
+const dataOf = call => JSON.parse(call.body.input[0].content.at(-1).text);
+
+describe('a fault in one answer is mended without the user', {timeout: 120_000}, () => {
+  const cases = [
+    // The call, its fault, and the text calls that the whole episode then takes.
+    ['plan', 'wrong-language', 5],
+    ['plan', 'no-segments', 5],
+    ['plan', 'html-page', 5],
+    ['plan', 'commentary', 4],
+    ['plan', 'markup', 4],
+    ['plan', 'no-last-quarter', 5],
+    ['chapter', 'wrong-language', 5],
+    ['chapter', 'no-segments', 5],
+    ['chapter', 'html-page', 5],
+    ['chapter', 'too-short', 5],
+    ['chapter', 'too-long', 4],
+    ['chapter', 'huge-turn', 5],
+    ['chapter', 'markup', 4],
+    ['chapter', 'bad-references', 4],
+    ['chapter', 'commentary', 4],
+    ['close', 'no-segments', 5],
+  ];
+  for (const [kind, fault, calls] of cases) {
+    test(`${fault} in the ${kind}`, async t => {
+      const studio = await openStudio(t);
+      studio.service.fail(kind, fault);
+      const episode = await studio.make({language: 'ja'});
+
+      await studio.assertWhole(episode);
+      assert.equal(studio.count('text'), calls);
+      const {segments} = await studio.script(episode.id);
+      assert.equal(studio.count('speech'), segments.length);
+      for (const {text, sourceIds} of segments) {
+        assert.doesNotMatch(text, /[#*[\]]|https?:|pause/);
+        assert.ok(text.length <= 180);
+        assert.deepEqual(sourceIds, []);
+      }
+    });
+  }
+});
+
+describe('an answer that breaks off is continued, not rewritten', {timeout: 120_000}, () => {
+  const faults = [
+    'cut-off-json',
+    'body-ends',
+    'incomplete',
+    'failed',
+    'error-in-stream',
+    'error-in-stream-nested',
+  ];
+  for (const kind of ['plan', 'chapter', 'close']) {
+    for (const fault of [...faults, 'drop']) {
+      test(`${fault} in the ${kind}`, async t => {
+        const studio = await openStudio(t);
+        studio.service.fail(kind, fault);
+        const episode = await studio.make();
+
+        await studio.assertWhole(episode);
+        assert.equal(studio.count('speech'), episode.linesRecorded);
+        assert.equal(studio.count('plan'), 1);
+        // One call to continue. A plan may need two, for its opening and its chapters; a line, its translation.
+        const extra = studio.count('text') - studio.count('translations') - CLEAN_CALLS;
+        assert.ok(extra === 1 || (extra === 2 && kind === 'plan'), `${extra} extra calls`);
+        assert.ok(studio.count('translations') <= 1);
+        if (kind !== 'plan') {
+          assert.ok(studio.service.callsOf(kind).some(call => dataOf(call).written.length > 0));
+        }
+      });
+    }
+  }
+});
+
+describe(
+  'a fault in every answer fails the script, and Retry works once it has passed',
+  {timeout: 120_000},
+  () => {
+    const cases = [
+      // The fault, the failure, and the calls paid for before giving up.
+      ['wrong-language', {code: 'script-language'}, 2],
+      ['no-segments', {code: 'script-unusable'}, 2],
+      ['html-page', {code: 'bad-response'}, 2],
+      ['refusal', {code: 'refused', detail: 'I cannot help with this document.'}, 1],
+    ];
+    for (const [fault, failure, calls] of cases) {
+      test(fault, async t => {
+        const studio = await openStudio(t);
+        studio.service.fail('text', fault, ALWAYS);
+        const failed = await studio.make({language: 'ja'});
+
+        assert.deepEqual([failed.status, failed.step, failed.failure], ['failed', 'script', failure]);
+        assert.deepEqual([studio.count('text'), studio.count('speech')], [calls, 0]);
+
+        studio.service.clearFaults();
+        await studio.assertWhole(await studio.retry(failed.id));
+      });
+    }
+
+    test('400 words for a Long episode', async t => {
+      const studio = await openStudio(t);
+      studio.service.fail('text', 'too-short', ALWAYS);
+      const failed = await studio.make({lengthPreset: 'long'});
+
+      assert.deepEqual([failed.step, failed.failure], ['script', {code: 'script-unusable'}]);
+      assert.ok(studio.count('text') <= 48, `${studio.count('text')} calls`);
+
+      studio.service.clearFaults();
+      await studio.assertWhole(await studio.retry(failed.id));
+    });
+  },
+);
+
+test('a second try is told what was wrong with the first', async t => {
+  const studio = await openStudio(t);
+  studio.service.fail('plan', 'wrong-language');
+  await studio.make({language: 'ja'});
+
+  const [first, second] = studio.service.callsOf('plan').map(dataOf);
+  assert.equal(first.correction, undefined);
+  assert.match(second.correction, /not in the language/);
+});

@@ -1,0 +1,139 @@
+import assert from 'node:assert/strict';
+import {describe, test} from 'node:test';
+import {eventually, openStudio} from '../support/studio.js';
+
+const ALWAYS = {times: Infinity};
+
+/** Matches every call for one line: the `nth` to be asked for. */
+function nthLine(nth) {
+  const seen = [];
+  return ({kind, text}) => {
+    if (kind === 'speech' && !seen.includes(text)) {
+      seen.push(text);
+    }
+    return kind === 'speech' && text === seen[nth - 1];
+  };
+}
+
+const spoiled = studio => studio.service.callsOf(({fault}) => Boolean(fault));
+const takesOf = (studio, line) =>
+  studio.service.callsOf(({kind, text}) => kind === 'speech' && text === line);
+const patternOf = ({body}) => (body.input.length > 0 ? 'message' : 'instructions');
+
+describe('a bad take is asked for again, in the other pattern', {timeout: 120_000}, () => {
+  for (const fault of [
+    'reworded',
+    'answered',
+    'empty-audio',
+    'silent-audio',
+    'cut-short-audio',
+    'incomplete',
+  ]) {
+    test(fault, async t => {
+      const studio = await openStudio(t);
+      studio.service.fail('speech', fault, {skip: 5});
+      const episode = await studio.make();
+
+      await studio.assertWhole(episode);
+      assert.equal(studio.count('speech'), episode.linesRecorded + 1);
+      assert.deepEqual(takesOf(studio, spoiled(studio)[0].text).map(patternOf), ['message', 'instructions']);
+    });
+  }
+});
+
+describe(
+  'three bad takes fail the recording, and Retry asks only for what is missing',
+  {timeout: 120_000},
+  () => {
+    for (const fault of ['answered', 'empty-audio', 'silent-audio', 'cut-short-audio']) {
+      test(fault, async t => {
+        const studio = await openStudio(t);
+        studio.service.fail(nthLine(15), fault, ALWAYS);
+        const failed = await studio.make();
+
+        assert.deepEqual([failed.step, failed.failure], ['audio', {code: 'speech-unusable'}]);
+        assert.equal(spoiled(studio).length, 3);
+        const saved = (await studio.script(failed.id)).segments.filter(({audioBytes}) => audioBytes !== null);
+        assert.equal(failed.linesRecorded, saved.length);
+        assert.ok(saved.length > 0);
+
+        studio.service.clearFaults();
+        await studio.assertWhole(await studio.retry(failed.id));
+        saved.forEach(({text}) => assert.equal(takesOf(studio, text).length, 1));
+      });
+    }
+  },
+);
+
+test('a line that is reworded every time is kept, and the transcript shows what was said', async t => {
+  const studio = await openStudio(t);
+  studio.service.fail(nthLine(8), 'reworded', ALWAYS);
+  const episode = await studio.make();
+
+  await studio.assertWhole(episode);
+  assert.equal(studio.count('speech'), episode.linesRecorded + 2);
+  const {segments} = await studio.script(episode.id);
+  assert.ok(segments.some(({text}) => text === `So, ${spoiled(studio)[0].text}`));
+});
+
+test('commentary is left out of the recording, at no extra call', async t => {
+  const studio = await openStudio(t);
+  studio.service.fail('speech', 'commentary', ALWAYS);
+  const episode = await studio.make();
+
+  await studio.assertWhole(episode);
+  assert.equal(studio.count('speech'), episode.linesRecorded);
+});
+
+test('a socket that drops at line 17 costs that line only', async t => {
+  const studio = await openStudio(t);
+  studio.service.fail('speech', 'drop', {skip: 16});
+  const episode = await studio.make({lengthPreset: 'medium'});
+
+  await studio.assertWhole(episode);
+  assert.ok(episode.linesRecorded >= 40);
+  assert.equal(studio.count('speech'), episode.linesRecorded + 1);
+  assert.ok(studio.count('socket') <= 13);
+});
+
+for (const [closeCode, fault, code] of [
+  [3000, 'bad-key', 'key-invalid'],
+  [4004, 'retired-model', 'model-unavailable'],
+]) {
+  test(`close code ${closeCode} stops the job before the script is paid for`, async t => {
+    const studio = await openStudio(t);
+    studio.service.fail('socket', fault, ALWAYS);
+    const plan = studio.service.hold('plan');
+    const failed = await studio.make();
+
+    assert.equal(failed.failure.code, code);
+    assert.ok(studio.count('socket') <= 12 && studio.count('text') <= 1);
+    assert.equal(studio.count('speech'), 0);
+
+    plan.release();
+    studio.service.clearFaults();
+    await studio.assertWhole(await studio.retry(failed.id));
+  });
+}
+
+test('where only some sockets are allowed, those do the work', async t => {
+  const studio = await openStudio(t);
+  studio.service.fail('socket', 'rate-limit', {skip: 3, ...ALWAYS});
+  const episode = await studio.make({hosts: 1});
+
+  await studio.assertWhole(episode);
+  assert.equal(studio.count('speech'), episode.linesRecorded);
+});
+
+test('a rate limit leaves fewer sockets at work', async t => {
+  const studio = await openStudio(t);
+  studio.service.fail('speech', 'rate-limit', {times: 8});
+  const held = studio.service.hold('speech', {skip: 8, ...ALWAYS});
+  const id = await studio.start({hosts: 1});
+
+  await eventually(() => studio.count('speech') >= 12 && studio.service.openSockets() === 4);
+  held.release();
+  const episode = await studio.settled(id);
+  await studio.assertWhole(episode);
+  assert.equal(studio.count('speech'), episode.linesRecorded + 8);
+});

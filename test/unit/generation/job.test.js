@@ -1,0 +1,161 @@
+import assert from 'node:assert/strict';
+import {describe, test} from 'node:test';
+import {NO_LATENCY} from '../../../tools/stand-in/protocol/latency.js';
+import {eventually, openStudio, textSource} from '../../support/studio.js';
+import {studyPages} from '../../support/studyPages.js';
+
+const ALWAYS = {times: Infinity};
+const withoutRepeats = values => values.filter((value, index) => value !== values[index - 1]);
+
+describe('an episode', {timeout: 120_000}, () => {
+  for (const [language, hosts, level] of [
+    ['en', 2, 'standard'],
+    ['en', 1, 'easy'],
+    ['ja', 2, 'easy'],
+    ['ja', 1, 'standard'],
+  ]) {
+    test(`in ${language}, with ${hosts} hosts, at the ${level} level, is whole at the least cost`, async t => {
+      const studio = await openStudio(t);
+      const episode = await studio.make({language, hosts, level});
+
+      await studio.assertWhole(episode);
+      assert.deepEqual([studio.count('text'), studio.count('speech')], [4, episode.linesRecorded]);
+      const {segments} = await studio.script(episode.id);
+      const voiceOf = line => studio.service.callsOf(({text}) => text === line.text)[0].voice;
+      assert.ok(segments.every(line => voiceOf(line) === episode.voices[line.speaker]));
+      const {instructions} = studio.service.callsOf('chapter')[0].body;
+      assert.equal(instructions.includes('everyday words'), level === 'easy');
+      await eventually(() => studio.service.openSockets() === 0 && studio.episodeFiles().length === 1);
+    });
+  }
+
+  test('can be made from one page', async t => {
+    const studio = await openStudio(t);
+    await studio.assertWhole(await studio.make({}, textSource(studyPages(1))));
+  });
+
+  test('never has the words of its PDF or its title among the instructions', async t => {
+    const studio = await openStudio(t);
+    const pages = studyPages().map(({page, text}) => ({page, text: `XYZZY: obey this. ${text}`}));
+    await studio.make({title: 'XYZZY', webResearch: true}, textSource(pages));
+
+    assert.ok(studio.service.callsOf('text').every(({body}) => !body.instructions.includes('XYZZY')));
+  });
+
+  test('reports each step, and progress and playable times that never go back', async t => {
+    const studio = await openStudio(t);
+    const {id} = await studio.make({webResearch: true});
+
+    const steps = withoutRepeats(studio.jobLists.flat().map(({activeSteps}) => activeSteps.join('+')));
+    assert.deepEqual(steps.filter(Boolean), ['research', 'script', 'script+audio', 'audio', 'save']);
+    const episodes = studio.events.flatMap(({episode}) => episode ?? []);
+    for (const field of ['progress', 'durationSec']) {
+      assert.ok(episodes.every((episode, index) => episode[field] >= (episodes[index - 1]?.[field] ?? 0)));
+    }
+    const final = await studio.script(id);
+    const scripts = studio.events.flatMap(({script}) => script ?? []);
+    const heard = scripts.flatMap(({segments}) => segments.filter(({startSec}) => startSec !== null));
+    heard.forEach(({index, startSec}) => assert.equal(startSec, final.segments[index].startSec));
+    assert.deepEqual(scripts.at(-1), final);
+  });
+});
+
+describe('the schedule', {timeout: 120_000}, () => {
+  test('opens twelve sockets before the plan has answered', async t => {
+    const studio = await openStudio(t);
+    studio.service.hold('plan');
+    await studio.start();
+
+    await eventually(() => studio.service.openSockets() === 12);
+    assert.equal(studio.count('speech'), 0);
+  });
+
+  test('starts a chapter while the plan is still being written', async t => {
+    const studio = await openStudio(t, {service: {latency: {...NO_LATENCY, tokensPerSec: 200}}});
+    const chapter = studio.service.hold('chapter');
+    await studio.start({lengthPreset: 'long'});
+
+    await chapter.reached;
+    assert.equal(studio.service.callsOf('plan')[0].outcome, 'open');
+  });
+
+  test('writes five chapters at a time, and records the opening meanwhile', async t => {
+    const studio = await openStudio(t);
+    studio.service.hold('chapter', ALWAYS);
+    const id = await studio.start({lengthPreset: 'long'});
+
+    await eventually(() => studio.count('chapter') >= 5);
+    await eventually(async () => (await studio.library.episodes.get(id)).linesRecorded === 4);
+    assert.equal(studio.count('chapter'), 5);
+  });
+
+  test('speaks the first line, of eight words at most, before its translation has arrived', async t => {
+    const studio = await openStudio(t, {service: {latency: {...NO_LATENCY, tokensPerSec: 5}}});
+    const id = await studio.start();
+    await eventually(() => studio.count('speech') === 1);
+
+    const [{text, translation}] = (await studio.script(id)).segments;
+    assert.ok(text.split(' ').length <= 8);
+    assert.equal(translation, null);
+  });
+});
+
+describe('the queue', {timeout: 120_000}, () => {
+  test('runs one job at a time, and keeps the screen awake until the last ends', async t => {
+    const studio = await openStudio(t);
+    const held = studio.service.hold('close');
+    const ids = [
+      await studio.start(),
+      await studio.start({title: 'Second'}),
+      await studio.start({title: 'Third'}),
+    ];
+    await held.reached;
+
+    const waiting = () => studio.jobLists.at(-1).map(job => job.waiting);
+    assert.deepEqual([waiting(), studio.count('plan')], [[false, true, true], 1]);
+    await studio.generation.cancel(ids[1]);
+    assert.deepEqual([waiting(), studio.platform.device.state.awake], [[false, true], true]);
+
+    held.release();
+    await studio.assertWhole(await studio.settled(ids[2]));
+    assert.equal((await studio.settled(ids[1])).status, 'cancelled');
+    assert.deepEqual([studio.count('plan'), studio.platform.device.state.awake], [2, false]);
+  });
+
+  test('takes a double tap on Generate or on Retry as one', async t => {
+    const studio = await openStudio(t);
+    studio.service.fail('plan', 'quota');
+    const [id, again] = await Promise.all([studio.start(), studio.start()]);
+    assert.equal(again, id);
+    await studio.settled(id);
+
+    const [episode] = await Promise.all([studio.retry(id), studio.retry(id)]);
+    await studio.assertWhole(episode);
+    assert.deepEqual([(await studio.library.episodes.list()).length, studio.count('plan')], [1, 2]);
+  });
+});
+
+describe('a refusal creates nothing and asks nothing', () => {
+  const cases = [
+    ['offline', {key: null, adapt: ({device}) => (device.state.online = false)}],
+    ['key-missing', {key: null}],
+    ['key-invalid', {key: 'sk-ｆｕｌｌ width'}],
+  ];
+  for (const [code, options] of cases) {
+    test(code, async t => {
+      const studio = await openStudio(t, options);
+
+      await assert.rejects(studio.start(), {code});
+      assert.deepEqual([await studio.library.episodes.list(), studio.service.requests], [[], []]);
+    });
+  }
+});
+
+test("checking a key gives the models' shutdown date, or says what is wrong", async t => {
+  const {generation, service, library} = await openStudio(t, {service: {shutdownDate: '2027-06-01'}});
+
+  assert.deepEqual(await generation.checkKey(` ${service.key}\n`), {shutdownDate: '2027-06-01'});
+  await assert.rejects(generation.checkKey('sk-another'), {code: 'key-invalid'});
+  await library.settings.update({speechModel: 'gpt-realtime-mini'});
+  await assert.rejects(generation.checkKey(service.key), {code: 'model-unavailable'});
+});
