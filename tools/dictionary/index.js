@@ -10,7 +10,7 @@ import {downloadFromDebian, downloadFromPublishers, hasApt, PUBLISHERS} from './
 const PROJECT = path.join(import.meta.dirname, '../..');
 const CACHE = path.join(PROJECT, '.cache');
 /** The code that decides what the database holds. */
-const BUILDER = ['tools/dictionary/**/*.js', 'src/api/dictionary/**/*.js'];
+const BUILDER = ['tools/dictionary/**/*.{js,tsv}', 'src/api/dictionary/**/*.js'];
 
 /**
  * Downloads the sources once, and builds the database unless it is fresh.
@@ -81,7 +81,7 @@ async function build(cache, getSources) {
     // Its word lists take a while to load, and a fresh database needs none of them.
     const {writeDatabase} = await import('./database.js');
     const built = path.join(work, 'dictionary.sqlite');
-    writeDatabase(built, sources);
+    await writeDatabase(built, sources);
 
     const sourcesJson = JSON.stringify(sources);
     const file = databaseFile(cache, sourcesJson);

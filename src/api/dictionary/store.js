@@ -11,6 +11,7 @@
  * @property {Role | Paradigm} kind
  * @property {number} variant Which of the entry's variants is written so.
  * @property {number} sense The first sense of this kind.
+ * @property {0 | 1} intransitive
  * @property {number} cost Lower for a likelier word.
  */
 
@@ -20,11 +21,12 @@
  * @property {number} entryId
  * @property {PartOfSpeech} partOfSpeech
  * @property {Inflection | ''} inflection Empty for the headword itself.
+ * @property {0 | 1} capitalized
  * @property {number} cost
  */
 
 /** @typedef {[written: string, reading?: string]} Variant */
-/** @typedef {{id: number, variants: Variant[], senses: Sense[]}} StoredEntry */
+/** @typedef {{variants: Variant[], senses: Sense[]}} StoredEntry */
 
 /** Each method is one query, however many words it is asked for. @param {Pick<Sql, 'query'>} sql */
 export function createStore(sql) {
@@ -53,11 +55,7 @@ export function createStore(sql) {
       const rows = await selectIn('entries', 'id', ids);
       return rows
         .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
-        .map(({id, variants, senses}) => ({
-          id,
-          variants: JSON.parse(variants),
-          senses: unpackSenses(senses),
-        }));
+        .map(({packed}) => unpackEntry(packed));
     },
   };
 }
@@ -65,18 +63,28 @@ export function createStore(sql) {
 /** @typedef {ReturnType<typeof createStore>} Store */
 
 /**
- * A line for each sense: its parts of speech, then its glosses. JSON would add megabytes of punctuation.
- * @param {Sense[]} senses
+ * A line of variants, then a line for each sense. JSON would add megabytes of punctuation.
+ * @param {StoredEntry} entry
  */
-export const packSenses = senses =>
-  senses.map(({partsOfSpeech, glosses}) => [partsOfSpeech.join(' '), ...glosses].join('\t')).join('\n');
+export const packEntry = ({variants, senses}) =>
+  [
+    variants.map(variant => variant.join('|')),
+    ...senses.map(({partsOfSpeech, glosses}) => [partsOfSpeech.join('|'), ...glosses]),
+  ]
+    .map(fields => fields.join('\t'))
+    .join('\n');
 
 /**
  * @param {string} packed
- * @returns {Sense[]}
+ * @returns {StoredEntry}
  */
-const unpackSenses = packed =>
-  packed.split('\n').map(line => {
-    const [parts, ...glosses] = line.split('\t');
-    return {partsOfSpeech: /** @type {PartOfSpeech[]} */ (parts.split(' ').filter(Boolean)), glosses};
-  });
+function unpackEntry(packed) {
+  const [variants, ...senses] = packed.split('\n').map(line => line.split('\t'));
+  return {
+    variants: variants.map(variant => /** @type {Variant} */ (variant.split('|'))),
+    senses: senses.map(([parts, ...glosses]) => ({
+      partsOfSpeech: /** @type {PartOfSpeech[]} */ (parts.split('|').filter(Boolean)),
+      glosses,
+    })),
+  };
+}

@@ -19,7 +19,7 @@ import {useBackOut} from './useBackOut';
 /** @typedef {'side' | 'bottom'} Placement */
 
 /** One height for every entry, so that the transcript stays put from tap to tap. */
-const BOTTOM_SHARE = 0.42;
+const BOTTOM_SHARE = 0.4;
 const MAX_BOTTOM_HEIGHT = 400;
 
 /**

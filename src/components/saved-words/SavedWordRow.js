@@ -24,6 +24,8 @@ function Row({word, onOpen, onDelete}) {
   const {compact, gutter} = useLayout();
   const title = useAppSelector(state => selectEpisode(state, word.episodeId)?.title);
   const {language, headword, reading, senses} = word;
+  // The sense that the sentence uses may be any of them.
+  const gist = senses.flatMap(({glosses}) => glosses.slice(0, senses.length > 1 ? 3 : undefined));
   const [before, used, after] = splitAtWord(word);
 
   return (
@@ -47,7 +49,7 @@ function Row({word, onOpen, onDelete}) {
               )}
             </View>
             <Text language={glossLanguage(language)} numberOfLines={2}>
-              {joinGlosses(senses[0].glosses, language)}
+              {joinGlosses(gist, language)}
             </Text>
           </View>
           <View style={[styles.part, styles.quote, !compact && styles.quoteColumn]}>

@@ -6,7 +6,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Share from 'lucide-react-native/icons/share';
 import {useCallback} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {lookupDismissed} from '../../reducers/lookup.js';
+
 import {
   deleteSavedWord,
   exportSavedWords,
@@ -44,7 +44,6 @@ export function SavedWordsScreen({navigation}) {
       attempt(async () => {
         const line = await dispatch(findSavedLine(word));
         if (line) {
-          dispatch(lookupDismissed());
           navigation.navigate('Player', {episodeId: word.episodeId, line});
         } else {
           showToast(t.savedWords.lineGone);

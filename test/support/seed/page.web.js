@@ -11,6 +11,7 @@ import {sqlite} from '../../../src/api/platform/sqlite/index.web.js';
 const chapterTable = new Table('chapters', {json: ['pages'], flags: ['complete']});
 const lineTable = new Table('segments', {json: ['pages', 'sourceIds']});
 const sourceTable = new Table('researchSources');
+const savedWordTable = new Table('savedWords', {json: ['senses']});
 
 function* wavChunks({episode, lines}) {
   const header = atob(wavHeader(Math.round(episode.durationSec * BYTES_PER_SECOND)));
@@ -31,6 +32,7 @@ window.seed = async lessons => {
       ...lesson.chapters.map(chapter => chapterTable.insert({episodeId, ...chapter})),
       ...lesson.lines.map(({hertz: _, ...line}) => lineTable.insert({episodeId, ...line})),
       ...lesson.sources.map(source => sourceTable.insert({episodeId, ...source})),
+      ...(lesson.savedWords ?? []).map(word => savedWordTable.insert(word)),
     ]);
     if (lesson.hasAudio) {
       await writeStoredFile(joinedAudioPath(episodeId), wavChunks(lesson));

@@ -28,7 +28,9 @@ const TAG_PATTERNS = {
   comparative: /^(JJ|RB)R/,
   superlative: /^(JJ|RB)S/,
   noun: /^NN/,
+  properNoun: /^(NN|JJ)/,
   verb: /^(VBP?|MD)$/,
+  auxiliary: /^MD/,
   adjective: /^JJ/,
   adverb: /^(W?RB|RP)/,
   preposition: /^(IN|TO)/,
@@ -38,8 +40,8 @@ const TAG_PATTERNS = {
   number: /^CD/,
 };
 
-/** WordNet leaves out grammar words, which are the most frequent of all. */
-const GRAMMAR_WORD_FREQUENCY = 500;
+/** WordNet leaves out grammar words, which are among the most frequent. */
+const GRAMMAR_WORD_FREQUENCY = 100;
 const GRAMMAR_PARTS = ['preposition', 'conjunction', 'determiner', 'pronoun', 'number'];
 const SET_PHRASE_COST = -150;
 const LOOSE_PHRASE_COST = 150;
@@ -49,23 +51,26 @@ const LOOSE_PHRASE_COST = 150;
  * @param {EnglishEntry} entry
  * @returns {Omit<EnglishForm, 'entryId'>[]}
  */
-export function englishForms({headword, key, uses}) {
+export function englishForms({key, capitalized, uses}) {
   return uses.flatMap(use => {
-    const {partOfSpeech} = use;
+    const {partOfSpeech, listed} = use;
     const isGrammarWord = GRAMMAR_PARTS.includes(partOfSpeech) && tagRank(key, partOfSpeech) === 0;
-    const frequency = isGrammarWord ? GRAMMAR_WORD_FREQUENCY : use.frequency + (use.listed ? 0.5 : 0.1);
-    const cost = -10 * Math.log(frequency) + phraseCost(key, use) + (/^\p{Lu}/u.test(headword) ? 1 : 0);
+    const frequency = use.frequency || (isGrammarWord ? GRAMMAR_WORD_FREQUENCY : listed ? 0.5 : 0.1);
     const baseShare = partOfSpeech === 'verb' ? 0.4 : 0.8;
     /** @type {[string, Inflection | ''][]} */
-    const forms = [[key, ''], ...inflect(key, partOfSpeech)];
+    const forms = [
+      [key, ''],
+      ...(partOfSpeech === 'adjective' && frequency < 0.5 ? [] : inflect(key, partOfSpeech)),
+    ];
     return forms.map(([form, inflection]) => ({
       key: form,
       partOfSpeech,
       inflection,
+      capitalized: capitalized ? 1 : 0,
       cost:
-        cost -
-        10 * Math.log((inflection && SHARES[inflection]) || baseShare) +
-        tagCost(form, inflection || partOfSpeech),
+        -10 * Math.log(frequency * ((inflection && SHARES[inflection]) || baseShare)) +
+        tagCost(form, inflection || partOfSpeech) +
+        phraseCost(key, use, capitalized),
     }));
   });
 }
@@ -94,18 +99,21 @@ function tagCost(form, use) {
  * "go home") comes after them.
  * @param {string} key
  * @param {Use} use
+ * @param {boolean} capitalized
  */
-function phraseCost(key, {partOfSpeech, frequency, listed}) {
+function phraseCost(key, {partOfSpeech, frequency, listed}, capitalized) {
   const words = key.split(' ');
   if (words.length === 1) {
     return 0;
   }
   const last = words[words.length - 1];
-  const isLiteral = /^(be|have|do)$/.test(words[0]) || /^(home|there|here|it|to)$/.test(last);
+  const isLiteral =
+    frequency < GRAMMAR_WORD_FREQUENCY &&
+    (/^(be|have|do)$/.test(words[0]) || /^(home|there|here|it|to)$/.test(last));
   const isAdverbParticle = PARTICLE.test(last) && !/^(in|on|over|through|around)$/.test(last);
   const isSet =
     partOfSpeech === 'verb'
       ? !isLiteral && (isAdverbParticle || frequency >= 3 || (listed && !TAGS[last]?.includes('IN')))
-      : partOfSpeech === 'noun' || partOfSpeech === 'properNoun' || listed || frequency >= 3;
+      : listed || frequency >= 3 || (partOfSpeech === 'noun' && (frequency > 0 || capitalized));
   return (isSet ? SET_PHRASE_COST : LOOSE_PHRASE_COST) - 30 * words.length;
 }

@@ -9,7 +9,7 @@
 
 /** @import {PartOfSpeech} from '../../../src/api/core/words.js' */
 
-/** @typedef {{headword: string, partOfSpeech: PartOfSpeech, translations: string[][]}} Article A list for each sense. */
+/** @typedef {{headword: string, partOfSpeech: PartOfSpeech, senses: string[][]}} Article Each sense is its translations. */
 
 /** @type {Record<string, PartOfSpeech>} */
 const PARTS_OF_SPEECH = {
@@ -37,7 +37,7 @@ const JAPANESE = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]/u;
 export function parseArticle(text) {
   const [heading, ...lines] = text.trim().split('\n');
   const headword = heading.replace(/ [/<].*/, '');
-  const translations = lines
+  const senses = lines
     .filter((line, index) => index === 0 || /^\d+\. /.test(line))
     .map(line =>
       line
@@ -47,5 +47,5 @@ export function parseArticle(text) {
         .filter(word => JAPANESE.test(word) && !/[a-z]{3}|[[\]|{}]/.test(word)),
     );
   const partOfSpeech = PARTS_OF_SPEECH[/<(\w+)>$/.exec(heading)?.[1] ?? ''] ?? 'expression';
-  return /^-|-$/.test(headword) ? null : {headword, partOfSpeech, translations};
+  return /^-|-$/.test(headword) ? null : {headword, partOfSpeech, senses};
 }

@@ -16,7 +16,7 @@ const formsByLemma = lemmaOf =>
     form => lemmaOf[form],
   );
 
-const IRREGULAR_NOUNS = formsByLemma({...lexiconFile('wn-noun-exceptions'), people: 'person'});
+const IRREGULAR_NOUNS = formsByLemma(lexiconFile('wn-noun-exceptions'));
 const IRREGULAR_VERBS = formsByLemma(lexiconFile('wn-verb-exceptions'));
 const IRREGULAR_ADJECTIVES = formsByLemma(lexiconFile('wn-adjective-exceptions'));
 

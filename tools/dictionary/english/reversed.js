@@ -1,17 +1,17 @@
 /** EDICT read backwards: each short English gloss becomes a headword, with the Japanese word as its meaning. */
 
 /** @import {PartOfSpeech} from '../../../src/api/core/words.js' */
-/** @import {EdictEntry, EdictSense} from '../japanese/edict.js' */
-import {isKana} from '../../../src/api/dictionary/japanese/script.js';
-import {isUnusual, isUsuallyKana} from '../japanese/edict.js';
+/** @import {EdictEntry} from '../japanese/edict.js' */
+import {isUnusual} from '../japanese/edict.js';
 
 /**
  * @typedef {object} Reversal
  * @property {string} english
  * @property {PartOfSpeech[]} partsOfSpeech Those that the Japanese word's grammar allows.
- * @property {EdictEntry} entry
- * @property {EdictSense} sense
- * @property {number} score Higher for a better translation.
+ * @property {string[]} siblings All the glosses of its sense.
+ * @property {number} distance How far this is from the Japanese word's main meaning.
+ * @property {boolean} namesAnAct The Japanese noun makes a verb with する.
+ * @property {boolean} isTerm It is more than a description: a noun's main gloss, or a phrase like "based on".
  */
 
 /** @type {[RegExp, PartOfSpeech][]} */
@@ -26,46 +26,48 @@ const PARTS_OF_SPEECH = [
 ];
 
 const HEADWORD = /^[A-Za-z][\w'-]*( [A-Za-z][\w'-]*){0,2}$/;
-
-/** @param {EdictEntry} entry */
-export function usualSpelling({pairings: [{spelling, reading}], senses}) {
-  return spelling && !isUsuallyKana(senses[0]) ? spelling.normalize('NFKC') : reading;
-}
-
-/** @param {EdictEntry} entry */
-export function commonness(entry) {
-  const word = usualSpelling(entry);
-  // A loanword tells a learner little that the English did not.
-  const isLoan = isKana(word) && /^[ァ-ヺ]/.test(word);
-  return (entry.pairings[0].common ? 30 : 0) - (isLoan ? 12 : 0) - Math.max(0, word.length - 4);
-}
+const PREPOSITIONAL = / (on|of|in|to|from|with|for|by|into)$/;
+const NARROW_USE = /^(hon|hum|pol|col|abbr|Buddh|sumo|mahj|hanaf|shogi|sens)$/;
 
 /**
- * @param {EdictEntry[]} edict
- * @returns {Generator<Reversal>}
+ * @param {EdictEntry} entry
+ * @returns {Reversal[]}
  */
-export function* reverseEdict(edict) {
-  for (const entry of edict) {
-    const entryScore = commonness(entry);
-    for (const [senseIndex, sense] of entry.senses.entries()) {
-      const isVerb = sense.grammar.some(tag => /^v/.test(tag));
-      const allowed = PARTS_OF_SPEECH.filter(([tags]) => sense.grammar.some(tag => tags.test(tag)));
-      const isMarked = sense.notes.some(note => /^(hon|hum|pol|col|abbr|Buddh|sumo|mahj|sens)$/.test(note));
-      const senseScore =
-        entryScore - 9 * Math.min(senseIndex, 3) - (isUnusual(sense) ? 35 : isMarked ? 12 : 0);
-      for (const [glossIndex, gloss] of sense.glosses.entries()) {
-        const bare = gloss.replace(/\s*\([^)]*\)/g, '').trim();
-        const english = isVerb ? bare.replace(/^to /, '') : bare;
-        if (HEADWORD.test(english)) {
-          yield {
-            english,
-            partsOfSpeech: english === bare ? allowed.map(([, part]) => part) : ['verb'],
-            entry,
-            sense,
-            score: senseScore - 7 * Math.log2(glossIndex + 1) - (bare === gloss ? 0 : 4),
-          };
-        }
-      }
-    }
+export const reverseEntry = ({pairings, senses}) =>
+  senses.flatMap((sense, senseIndex) => {
+    const {grammar, notes, glosses} = sense;
+    const isNarrow = notes.some(note => NARROW_USE.test(note));
+    const senseDistance = 14 * Math.log2(senseIndex + 1) + (isUnusual(sense) ? 35 : isNarrow ? 12 : 0);
+    const readings = glosses.map(gloss => readGloss(gloss, grammar));
+    return readings
+      .map(({english, partsOfSpeech, looseness}, glossIndex) => ({
+        english,
+        partsOfSpeech,
+        siblings: readings.map(reading => reading.english),
+        distance: senseDistance + 7 * Math.log2(glossIndex + 1) + looseness,
+        namesAnAct: grammar.includes('vs'),
+        isTerm:
+          senseDistance === 0 &&
+          (partsOfSpeech[0] === 'noun'
+            ? glossIndex === 0 && grammar.join() === 'n' && !notes.includes('comp')
+            : pairings[0].common && PREPOSITIONAL.test(english)),
+      }))
+      .filter(({english}) => HEADWORD.test(english));
+  });
+
+/**
+ * @param {string} gloss
+ * @param {string[]} grammar
+ * @returns {{english: string, partsOfSpeech: PartOfSpeech[], looseness: number}}
+ */
+function readGloss(gloss, grammar) {
+  const english = gloss.replace(/\s*\([^)]*\)/g, '').trim();
+  const looseness = english === gloss ? 0 : 3;
+  if (!english.startsWith('to ') || !grammar.some(tag => tag.startsWith('v'))) {
+    const allowed = PARTS_OF_SPEECH.filter(([tags]) => grammar.some(tag => tags.test(tag)));
+    return {english, partsOfSpeech: allowed.map(([, part]) => part), looseness};
   }
+  return english.startsWith('to be ')
+    ? {english: english.slice('to be '.length), partsOfSpeech: ['adjective'], looseness: looseness + 25}
+    : {english: english.slice('to '.length), partsOfSpeech: ['verb'], looseness};
 }

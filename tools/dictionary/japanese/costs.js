@@ -1,56 +1,84 @@
 /** How unlikely each way of writing an entry is. A common word in its usual spelling costs about 100. */
 
-/** @import {EdictEntry, Pairing} from './edict.js' */
+/** @import {EdictEntry, EdictSense, Pairing} from './edict.js' */
 import {toKatakana} from '../../../src/api/dictionary/japanese/script.js';
 import {isUnusual, isUsuallyKana} from './edict.js';
 
-const COMMON_COST = 107;
-const UNCOMMON_COST = 147;
+/** @typedef {{written: string, cost: number}} Writing */
+
+const COMMON_COST = 110;
+const UNCOMMON_COST = 150;
 const IRREGULAR_COST = 25;
-const UNUSUAL_COST = 20;
+const UNUSUAL_COST = 30;
 const KATAKANA_COST = 30;
+const CLIPPED_COST = 80;
 const CORE_BONUS = 30;
 
-/**
- * EDICT marks some 20,000 words as common, and ranks none of them. These are the first that any course teaches,
- * and each shares its spelling or its sound with another common word.
- */
+/** Far more frequent than the other common words that are written or read like them. */
 const CORE_WORDS = new Set(
   `為る:する 成る:なる 有る:ある 居る:いる 言う:いう 行く:いく 来る:くる 見る:みる 出来る:できる 持つ:もつ 付く:つく
-   思う:おもう 無い:ない 良い:よい 事:こと 物:もの 為:ため 時:とき 人:ひと 私:わたし 中:なか 他:ほか 本:ほん 心:こころ
-   今日:きょう`.split(/\s+/),
+   分かる:わかる 無い:ない 良い:よい 事:こと 物:もの 為:ため 時:とき 所:ところ 他:ほか 方:ほう 間:あいだ`.split(
+    /\s+/,
+  ),
 );
+
+/** @param {Pairing} pairing */
+const isCore = ({spelling, reading}) => CORE_WORDS.has(`${spelling}:${reading}`);
 
 /**
  * @param {EdictEntry} entry
- * @returns {{written: string, pairing: Pairing, cost: number, isEveryday: boolean}[]}
+ * @returns {(Writing & {pairing: Pairing, isEveryday: boolean})[]}
  */
 export function writtenCosts({pairings, senses}) {
   // A word with many senses is a word in much use.
   const entryCost = (isUnusual(senses[0]) ? UNUSUAL_COST : 0) - Math.min(senses.length, 12) / 2;
-  const usuallyKana = isUsuallyKana(senses[0]);
-
   return pairings.flatMap(pairing => {
     const {spelling, reading, common, irregular} = pairing;
-    const isCore = CORE_WORDS.has(`${spelling}:${reading}`);
-    const cost =
-      entryCost +
-      (common ? COMMON_COST : UNCOMMON_COST) +
-      (irregular ? IRREGULAR_COST : 0) -
-      (isCore ? CORE_BONUS : 0);
-    if (!spelling) {
-      return [{written: reading, pairing, cost, isEveryday: common}];
-    }
-    // The shorter a reading, the likelier that it is only a piece of some other word.
-    const unexpectedKanaCost = (senses.some(isUsuallyKana) ? 20 : 60) + (reading.length < 3 ? 30 : 0);
-    const kanaCost = cost + (usuallyKana ? 0 : isCore ? 30 : unexpectedKanaCost);
-    const writings = [
-      {written: spelling, cost: cost + (usuallyKana ? 5 : 0)},
-      {written: reading, cost: kanaCost},
-      ...(common && reading.length > 1
-        ? [{written: toKatakana(reading), cost: kanaCost + KATAKANA_COST}]
-        : []),
-    ];
-    return writings.map(writing => ({...writing, pairing, isEveryday: common && usuallyKana}));
+    const baseCost = entryCost + (common ? COMMON_COST : UNCOMMON_COST) + (irregular ? IRREGULAR_COST : 0);
+    const writings = spelling
+      ? [...inKanji(spelling, pairing, senses), ...inKana(pairing, senses)]
+      : [{written: reading, cost: 0}];
+    const isEveryday = common && (!spelling || isUsuallyKana(senses[0]));
+    return writings.map(({written, cost}) => ({written, cost: baseCost + cost, pairing, isEveryday}));
   });
+}
+
+/**
+ * @param {string} spelling
+ * @param {Pairing} pairing
+ * @param {EdictSense[]} senses
+ * @returns {Writing[]}
+ */
+function inKanji(spelling, pairing, senses) {
+  const usualBonus = pairing.common ? 8 : 22;
+  const cost = (isUsuallyKana(senses[0]) ? 5 : 0) - (isCore(pairing) ? 12 : pairing.usual ? usualBonus : 0);
+  // Signs and compounds drop a noun's last kana: 稼ぎ is 稼 in 出稼.
+  const canClip =
+    /\p{Script=Han}[いきぎしちびみりえけげせべめれ]$/u.test(spelling) && senses[0].grammar.includes('n');
+  const clipped =
+    canClip && pairing.common && spelling.length <= 3
+      ? [{written: spelling.slice(0, -1), cost: cost + CLIPPED_COST}]
+      : [];
+  return [{written: spelling, cost}, ...clipped];
+}
+
+/**
+ * @param {Pairing} pairing
+ * @param {EdictSense[]} senses
+ * @returns {Writing[]}
+ */
+function inKana(pairing, senses) {
+  const {reading, common, usual} = pairing;
+  const sometimesKana = senses.some(isUsuallyKana);
+  // Two kana are far likelier a piece of another word than a rare one, and long compounds keep their kanji.
+  if (!common && !sometimesKana && (reading.length > 6 || (reading.length < 3 && !usual))) {
+    return [];
+  }
+  const unexpectedCost = isCore(pairing) ? 0 : (sometimesKana ? 20 : 60) + (reading.length < 3 ? 30 : 0);
+  const cost = isUsuallyKana(senses[0]) ? (isCore(pairing) ? -CORE_BONUS : 0) : unexpectedCost;
+  const inKatakana = reading.length > 1 && (common || usual || sometimesKana);
+  return [
+    {written: reading, cost},
+    ...(inKatakana ? [{written: toKatakana(reading), cost: cost + KATAKANA_COST}] : []),
+  ];
 }

@@ -3,9 +3,11 @@
  * `居る [いる] /(v1,vi) (1) (uk) to be/to exist/(v1,vi) (2) (uk) to stay/(P)/`
  */
 
-/** @typedef {{spelling: string | null, reading: string, common: boolean, irregular: boolean}} Pairing */
+/** @import {IsUsualReading} from './ipadic.js' */
+
+/** @typedef {{spelling: string | null, reading: string, common: boolean, usual: boolean, irregular: boolean}} Pairing */
 /** @typedef {{grammar: string[], notes: string[], glosses: string[]}} EdictSense */
-/** @typedef {{pairings: Pairing[], senses: EdictSense[]}} EdictEntry Common pairings come first. */
+/** @typedef {{pairings: Pairing[], senses: EdictSense[]}} EdictEntry The likeliest pairing comes first. */
 
 const LINE =
   /^(\S+) (?:\[(\S+)\] )?\/((?:\((?:(?:[ios][kK]|r[kK]|io|ateji|gikun),?)+\) )*)(.+?)\/(\(P\)\/)?$/gm;
@@ -27,9 +29,10 @@ const NOTE = new RegExp(
 /**
  * Lines with the same meaning that share a spelling or a reading are one entry.
  * @param {string} text
+ * @param {IsUsualReading} isUsualReading
  * @returns {EdictEntry[]}
  */
-export function parseEdict(text) {
+export function parseEdict(text, isUsualReading) {
   /** @type {Map<string, Pairing[][]>} */
   const groupsByMeaning = new Map();
   for (const [, written, reading, oddities, meaning, commonMark] of text.matchAll(LINE)) {
@@ -37,6 +40,7 @@ export function parseEdict(text) {
       spelling: reading ? written : null,
       reading: reading ?? written,
       common: Boolean(commonMark),
+      usual: Boolean(reading) && isUsualReading(written, reading),
       irregular: /[kK]|io/.test(oddities.replace('gikun', '')),
     };
     const groups = groupsByMeaning.get(meaning) ?? [];
@@ -44,13 +48,23 @@ export function parseEdict(text) {
     const unrelated = groups.filter(group => !related.includes(group));
     groupsByMeaning.set(meaning, [...unrelated, [...related.flat(), pairing]]);
   }
-  const rank = (/** @type {Pairing} */ {common, irregular}) => Number(irregular) - 2 * Number(common);
+
   return [...groupsByMeaning].flatMap(([meaning, groups]) =>
     groups.map(pairings => ({
-      pairings: pairings.sort((a, b) => rank(a) - rank(b)),
+      pairings: pairings.sort((a, b) => likelihood(b) - likelihood(a)),
       senses: parseSenses(meaning),
     })),
   );
+}
+
+/**
+ * Between equals, the spelling with more kanji and then with all its kana: 牽引 over けん引, 素晴らしい over 素晴しい.
+ * @param {Pairing} pairing
+ */
+function likelihood({spelling, common, usual, irregular}) {
+  const kanjiCount = spelling?.match(/\p{Script=Han}/gu)?.length ?? 0;
+  const fullness = kanjiCount / 10 + (spelling?.length ?? 0) / 1000;
+  return 8 * Number(common) - 4 * Number(irregular) + 2 * Number(usual) + fullness;
 }
 
 /** @type {(a: Pairing, b: Pairing) => boolean} */

@@ -5,6 +5,7 @@
 import {fold} from '../../../src/api/dictionary/fold.js';
 import {MAX_KEY_LENGTH} from '../../../src/api/dictionary/japanese/words.js';
 import {writtenCosts} from './costs.js';
+import {isUnusual} from './edict.js';
 
 /** @typedef {{key: string, kind: Role | Paradigm, cost: number}} Use */
 
@@ -43,12 +44,18 @@ const ROLES = [
   [/^adj-pn$/, 'determiner'],
   [/^prt$/, 'particle'],
   [/^(aux|cop)/, 'auxiliary'],
-  [/^(int|conj)$/, 'opener'],
+  [/^conj$/, 'conjunction'],
+  [/^int$/, 'interjection'],
 ];
 
-/** The particles that may follow another: には, でも, への, からと. */
-const STACKING_PARTICLE = /^[はものと]$/;
+/** EDICT calls these expressions, but they link as grammar words do: について, です. @type {[RegExp, Role][]} */
+const GRAMMAR_EXPRESSIONS = [
+  [/^(に|と|を).+て$|^とい[うっ]/, 'particle'],
+  [/^(で[すし]|だ[ろっ])/, 'auxiliary'],
+];
+
 const LATER_SENSE_COST = 7;
+const LATER_UNUSUAL_SENSE_COST = 50;
 const EXPRESSION_COST = 20;
 const GRAMMAR_WORD_BONUS = 50;
 
@@ -61,6 +68,8 @@ const GRAMMAR_WORD_BONUS = 50;
 export function japaneseForms(entry, variants) {
   /** @type {Map<string, Omit<JapaneseForm, 'entryId'>>} */
   const forms = new Map();
+  const grammar = entry.senses[0].grammar;
+  const intransitive = grammar.includes('vi') && !grammar.includes('vt') ? 1 : 0;
   for (const {written, pairing, cost: writtenCost, isEveryday} of writtenCosts(entry)) {
     const ownVariant = variants.findIndex(([headword, reading = headword]) => {
       return headword === written.normalize('NFKC') && reading === pairing.reading;
@@ -68,9 +77,14 @@ export function japaneseForms(entry, variants) {
     const variant = ownVariant === -1 ? entry.pairings.indexOf(pairing) : ownVariant;
     entry.senses.forEach((edictSense, sense) => {
       for (const {key, kind, cost: useCost} of usesOf(fold(written), edictSense, isEveryday)) {
-        const cost = writtenCost + useCost + (sense > 0 ? LATER_SENSE_COST : 0);
+        const cost =
+          writtenCost +
+          useCost +
+          (sense === 0 ? 0 : isUnusual(edictSense) ? LATER_UNUSUAL_SENSE_COST : LATER_SENSE_COST);
         if (key.length <= MAX_KEY_LENGTH && cost < (forms.get(`${key} ${kind}`)?.cost ?? Infinity)) {
-          forms.set(`${key} ${kind}`, {key, kind, variant, sense, cost});
+          // A longer word means much the same after another as it does alone.
+          const shown = kind === 'suffix' && key.length > 1 ? 0 : sense;
+          forms.set(`${key} ${kind}`, {key, kind, variant, sense: shown, intransitive, cost});
         }
       }
     });
@@ -86,7 +100,7 @@ export function japaneseForms(entry, variants) {
  */
 function usesOf(word, {grammar}, isEveryday) {
   const has = (/** @type {RegExp} */ tags) => grammar.some(tag => tags.test(tag));
-  const cost = has(/^exp$/) ? EXPRESSION_COST : 0;
+  const cost = has(/^exp$/) && !isEveryday ? EXPRESSION_COST : 0;
 
   // いい does not conjugate: its other forms are those of よい.
   if (has(/^adj-ix$/) && word.endsWith('いい')) {
@@ -99,13 +113,30 @@ function usesOf(word, {grammar}, isEveryday) {
     return has(/^aux/) && isEveryday ? [stem, {key: word, kind: 'auxiliary', cost}] : [stem];
   }
   // A する noun links as any noun does, and more.
-  const roles = ROLES.filter(([tags, role]) => has(tags) && !(role === 'noun' && has(/^vs$/)));
+  const tagged = ROLES.filter(([tags, role]) => has(tags) && !(role === 'noun' && has(/^vs$/)));
+  const roles = tagged.length > 0 ? tagged : GRAMMAR_EXPRESSIONS.filter(([shape]) => shape.test(word));
   if (roles.length === 0) {
-    return [{key: word, kind: 'phrase', cost: EXPRESSION_COST + 10}];
+    return [{key: word, kind: 'phrase', cost: cost + (isEveryday ? -5 : 10)}];
   }
   return roles.map(([, role]) => ({
     key: word,
-    kind: role === 'particle' && STACKING_PARTICLE.test(word) ? 'topic' : role,
+    kind: role === 'particle' ? particleRole(word) : role,
     cost: cost - (isEveryday && (role === 'particle' || role === 'auxiliary') ? GRAMMAR_WORD_BONUS : 0),
   }));
+}
+
+/**
+ * @param {string} particle
+ * @returns {Role}
+ */
+function particleRole(particle) {
+  if (particle === 'を') {
+    return 'object';
+  }
+  if (/^[はものとか]$/.test(particle)) {
+    return 'topic';
+  }
+  return /^(ものを?|もん|こと|わ|ぞ|ぜ|さ|な|なあ|よ|ね|かい|っけ)$/.test(particle)
+    ? 'finalParticle'
+    : 'particle';
 }

@@ -3,11 +3,13 @@
 /** @import {EnglishForm} from '../store.js' */
 /** @import {Token} from './tokens.js' */
 
-/** @typedef {'noun' | 'adjective' | 'adverb' | 'base' | 'thirdPerson' | 'past' | 'participle' | 'ing' | 'other'} Slot */
+/** @typedef {'noun' | 'adjective' | 'adverb' | 'base' | 'thirdPerson' | 'past' | 'participle' | 'ing' | 'conjunction' | 'other'} Slot */
 /** @typedef {[words: Set<string>, costs: Partial<Record<Slot, number>>]} Cue */
 
 const oneOf = (/** @type {string} */ words) => new Set(words.split(' '));
 
+const SENTENCE_START = '^';
+const COMMA = ',';
 const DETERMINERS = 'a an the my your his its our their every no another';
 const PREPOSITIONS = 'of in on at for with by from about into through without between during under';
 const BE = "am is are was were be been being 'm 're 's get gets got";
@@ -15,6 +17,8 @@ const MODALS = "will would can could may might must shall should do does did let
 
 /** @type {Cue[]} */
 const BEFORE = [
+  [oneOf(SENTENCE_START), {thirdPerson: 25, past: 25, conjunction: -10}],
+  [oneOf(COMMA), {conjunction: -10}],
   [oneOf(DETERMINERS), {base: 50, thirdPerson: 50, past: 40, participle: 20, ing: 20, adverb: 15, other: 30}],
   [oneOf('this that these those some any each many several her two three'), {noun: -10}],
   [oneOf(PREPOSITIONS), {base: 40, thirdPerson: 40, past: 40, participle: 15, adverb: 10}],
@@ -33,7 +37,7 @@ const AFTER = [
     oneOf(`${DETERMINERS} me him us them it`),
     {base: -15, thirdPerson: -15, past: -15, participle: -10, ing: -20, other: -15},
   ],
-  [oneOf('of is are was were has have can will'), {noun: -15}],
+  [oneOf('of is are was were has have do does can will'), {noun: -15, conjunction: 20}],
 ];
 
 /** Adverbs that stand between a verb and the word that announces it: "can also change". */
@@ -53,6 +57,7 @@ const SLOTS = {
   properNoun: 'noun',
   adjective: 'adjective',
   adverb: 'adverb',
+  conjunction: 'conjunction',
 };
 
 /**
@@ -76,8 +81,10 @@ export function contextCost(form, tokens, {first, last}) {
   while (start > 0 && tokens[start].gap === 'space' && TRANSPARENT.has(tokens[start - 1].text)) {
     start--;
   }
-  const before = start > 0 && tokens[start].gap === 'space' ? cueWord(tokens[start - 1]) : '';
-  const after = tokens[last + 1]?.gap === 'space' ? tokens[last + 1].base : '';
+  const {gap, startsSentence} = tokens[start];
+  const before = startsSentence ? SENTENCE_START : gap === 'space' ? cueWord(tokens[start - 1]) : COMMA;
+  const next = tokens[last + 1]?.gap === 'space' ? tokens[last + 1].base : '';
+  const after = tokens[last].clitic === 'contraction' ? 'is' : next;
   const slot = SLOTS[form.inflection] ?? SLOTS[form.partOfSpeech] ?? 'other';
   const costIn = (/** @type {Cue[]} */ cues, /** @type {string} */ word) =>
     cues.find(([words]) => words.has(word))?.[1][slot] ?? 0;

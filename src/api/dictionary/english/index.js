@@ -10,6 +10,7 @@ import {tokenize} from './tokens.js';
 
 /** @typedef {{form: EnglishForm, phrase: Phrase, cost: number}} Candidate */
 
+const LINKING_WORD = /^(and|but|or|so|because|into|again|first|now)$/;
 const OBJECT_PRONOUN = /^(it|them|me|him|her|us|you|this|that|these|those|things|everything)$/;
 
 /**
@@ -63,7 +64,7 @@ function shapeCost({shape, first, last}, tokens) {
   }
   // In "put the cup on the table", the particle is really a preposition.
   const aroundPronoun = last - first === 2 && OBJECT_PRONOUN.test(tokens[first + 1].text);
-  const endsClause = tokens[last + 1]?.gap !== 'space';
+  const endsClause = tokens[last + 1]?.gap !== 'space' || LINKING_WORD.test(tokens[last + 1].text);
   const mayBePreposition = /^(on|in|over|through|around)$/.test(tokens[last].text) && !endsClause;
   return (aroundPronoun || endsClause) && !mayBePreposition ? 0 : 300;
 }
@@ -74,8 +75,8 @@ function shapeCost({shape, first, last}, tokens) {
  * @param {Token} token
  * @param {FoldedText} folded
  */
-function capitalCost({partOfSpeech}, token, folded) {
-  if (partOfSpeech !== 'properNoun') {
+function capitalCost({capitalized}, token, folded) {
+  if (!capitalized) {
     return 0;
   }
   const {start, end} = folded.originOf(token);
@@ -83,7 +84,7 @@ function capitalCost({partOfSpeech}, token, folded) {
   if (written === written.toLowerCase()) {
     return 80;
   }
-  return token.startsSentence ? 10 : -40;
+  return token.startsSentence ? 15 : -35;
 }
 
 /**

@@ -1,6 +1,7 @@
 /** @import {Entry, Lookup, Span} from '../../core/words.js' */
 /** @import {FoldedText} from '../fold.js' */
 /** @import {JapaneseForm, Store, StoredEntry} from '../store.js' */
+/** @import {Word} from './words.js' */
 import {bestPerEntry} from '../ranking.js';
 import {wordsUnder} from './lattice.js';
 import {isKana} from './script.js';
@@ -8,8 +9,8 @@ import {possibleWords} from './words.js';
 
 /** Words further from the tap than this no longer change how it is read. */
 const CONTEXT_LENGTH = 24;
-/** A reading of the sentence this much worse than the best is not worth offering. */
-const MAX_EXTRA_COST = 200;
+/** How much worse than the best a reading may be, if it rests on a few kana. Nearly any two of them are some word. */
+const MAX_EXTRA_COST_PER_KANA = 80;
 
 /**
  * @param {Store} store
@@ -25,8 +26,8 @@ export async function lookUpJapanese(store, folded, tap) {
   const words = wordsUnder(await possibleWords(store, context), context.length, tap - from);
   const best = words.reduce((a, b) => (b.cost < a.cost ? b : a));
   const ranked = bestPerEntry(
-    words.flatMap(({form, ...word}) =>
-      form && word.cost <= best.cost + MAX_EXTRA_COST ? {...word, form} : [],
+    words.flatMap(word =>
+      word.form && isWorthOffering(word, best, context) ? {...word, form: word.form} : [],
     ),
   );
   const entries = await store.entries(ranked.map(({form}) => form.entryId));
@@ -38,6 +39,22 @@ export async function lookUpJapanese(store, folded, tap) {
       inflections: word.inflections,
     })),
   };
+}
+
+/**
+ * @param {Word} word
+ * @param {Word} best
+ * @param {string} text
+ */
+function isWorthOffering({start, end, cost}, best, text) {
+  const written = text.slice(start, end);
+  if (!best.form && isKana(written) && written.length <= 3) {
+    // The few kana in a name that happen to be a word say nothing about the name.
+    return false;
+  }
+  return (
+    !isKana(written) || written.length > 2 || cost <= best.cost + MAX_EXTRA_COST_PER_KANA * written.length
+  );
 }
 
 /**

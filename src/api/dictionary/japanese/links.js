@@ -1,48 +1,76 @@
 /**
- * How a word behaves towards its neighbours. One that conjugates starts as `verb` (or `doing`, for する alone)
- * and ends in the role that its ending gives it: `predicate`, `clause` (て, ば) or `stem`.
+ * How a word behaves towards its neighbours. One that conjugates starts as `verb`, `intransitive` or `doing` (する
+ * alone), and ends in the role that its ending gives it: `predicate`, `clause` (て, ば) or `stem`. Among particles,
+ * `object` is を, and a `topic` may follow another: には, でも, への.
  * @typedef {'noun' | 'suruNoun' | 'naAdjective' | 'number' | 'counter' | 'prefix' | 'suffix' | 'adverb'
- *   | 'determiner' | 'particle' | 'topic' | 'auxiliary' | 'opener' | 'phrase' | 'verb' | 'doing'
- *   | 'predicate' | 'clause' | 'stem' | 'pause' | 'closingMark'} Role
+ *   | 'determiner' | 'particle' | 'object' | 'topic' | 'finalParticle' | 'auxiliary' | 'conjunction'
+ *   | 'interjection' | 'phrase' | 'verb' | 'intransitive' | 'doing' | 'predicate' | 'clause' | 'stem'
+ *   | 'pause' | 'closingMark'} Role
  */
 
-/** @type {Set<Role>} */
-const NOMINAL = new Set(['noun', 'suruNoun', 'naAdjective', 'number', 'counter', 'suffix']);
+/** @type {(...roles: Role[]) => Set<Role>} */
+const group = (...roles) => new Set(roles);
+
+const NOMINAL = group('noun', 'suruNoun', 'naAdjective', 'number', 'counter', 'suffix');
+const VERBAL = group('verb', 'intransitive');
+const PARTICLE = group('particle', 'object', 'topic');
+const BREAK = group('pause', 'closingMark');
 
 /**
  * The cost of one word following another, on the scale where a common word costs about 100.
  * @param {Role} before
  * @param {Role} after
  */
-export function linkCost(before, after) {
-  const isBreak = after === 'pause' || after === 'closingMark';
-  if (before === 'prefix') {
-    return NOMINAL.has(after) ? 10 : 80;
+export const linkCost = (before, after) => leavingCost(before, after) ?? enteringCost(before, after);
+
+/**
+ * Some words settle what may follow them.
+ * @param {Role} before
+ * @param {Role} after
+ */
+function leavingCost(before, after) {
+  switch (before) {
+    case 'prefix':
+      return NOMINAL.has(after) ? 10 : 80;
+    case 'stem':
+      return BREAK.has(after) ? -20 : VERBAL.has(after) || after === 'suffix' ? null : 30;
+    case 'interjection':
+    case 'finalParticle':
+      return BREAK.has(after) || after === 'finalParticle' ? null : 100;
+    default:
+      return null;
   }
-  if (before === 'stem' && after !== 'verb' && after !== 'suffix') {
-    return isBreak ? -20 : 30;
-  }
-  const followsParticle = before === 'particle' || before === 'topic';
+}
+
+/**
+ * @param {Role} before
+ * @param {Role} after
+ */
+function enteringCost(before, after) {
+  const startsClause = before === 'pause';
   switch (after) {
     case 'pause':
     case 'closingMark':
       return 0;
     case 'topic':
-      return before === 'pause' ? 60 : 0;
+    case 'finalParticle':
+      return startsClause ? 60 : 0;
     case 'particle':
-      return before === 'pause' ? 60 : followsParticle ? 30 : 0;
+    case 'object':
+      return startsClause || before === 'object' ? 60 : PARTICLE.has(before) ? 30 : 0;
     case 'auxiliary':
-      return before === 'pause' ? 60 : followsParticle ? 20 : 0;
+      return startsClause || before === 'object' ? 60 : PARTICLE.has(before) ? 20 : 0;
     case 'counter':
       return before === 'number' ? -40 : 70;
     case 'suffix':
-      return NOMINAL.has(before) || before === 'stem' ? -10 : 80;
+      return NOMINAL.has(before) || before === 'stem' ? -15 : 80;
     case 'doing':
-      return before === 'suruNoun' ? -30 : 0;
-    case 'opener':
-      return before === 'pause' ? 0 : 50;
+      return before === 'suruNoun' ? -45 : before === 'object' ? -15 : 0;
+    case 'conjunction':
+    case 'interjection':
+      return startsClause ? 0 : 50;
     default:
-      return contentLinkCost(before, after);
+      return contentCost(before, after);
   }
 }
 
@@ -51,10 +79,14 @@ export function linkCost(before, after) {
  * @param {Role} before
  * @param {Role} after
  */
-function contentLinkCost(before, after) {
+function contentCost(before, after) {
   if (NOMINAL.has(before)) {
     return NOMINAL.has(after) ? 10 : 30;
   }
+  if (before === 'object') {
+    // 実験を行った is 行う, and 学校に行った is 行く.
+    return after === 'verb' ? -10 : 15;
+  }
   const endsSentence = before === 'predicate' || before === 'auxiliary';
-  return endsSentence && (after === 'verb' || after === 'adverb') ? 30 : 0;
+  return endsSentence && (VERBAL.has(after) || after === 'adverb') ? 30 : 0;
 }

@@ -11,12 +11,12 @@ import {JAPANESE_LETTER} from './script.js';
 
 export const MAX_KEY_LENGTH = 16;
 
-/** Runs that are one word even with no entry. @type {[RegExp, Role, cost: number][]} */
+/** Runs that are one word even with no entry. @type {[RegExp, Role, cost: number, costPerCharacter?: number][]} */
 const RUNS = [
   [/\d+(?:[.,]\d+)*/g, 'number', 90],
   [/[〇一二三四五六七八九十百千万億兆]{2,}/g, 'number', 120],
   [/[a-z]+/g, 'noun', 200],
-  [/[ァ-ヺ][ァ-ヺー]+/g, 'noun', 270],
+  [/[ァ-ヺ][ァ-ヺー]+/g, 'noun', 170, 25],
 ];
 const UNKNOWN_LETTER_COST = 300;
 const CLOSING_MARK = /[\p{Pe}\p{Pf}"%]/u;
@@ -52,7 +52,7 @@ export async function possibleWords(store, text) {
  */
 function wordsFrom(form, text, start) {
   const {key, kind} = form;
-  const verbRole = kind === 'suru' && key === '' ? 'doing' : 'verb';
+  const verbRole = kind === 'suru' && key === '' ? 'doing' : form.intransitive ? 'intransitive' : 'verb';
   return endingsAt(text, start + key.length, kind)
     .filter(({end}) => end > start)
     .map(({end, role, inflections, cost}) => ({
@@ -82,8 +82,8 @@ function unknownWords(text) {
   const unknown = ({0: {length}, index: start}, role, cost) => {
     return {start, end: start + length, startsAs: role, endsAs: role, cost, form: null, inflections: []};
   };
-  const runs = RUNS.flatMap(([run, role, cost]) =>
-    [...text.matchAll(run)].map(at => unknown(at, role, cost)),
+  const runs = RUNS.flatMap(([run, role, cost, costPerCharacter = 0]) =>
+    [...text.matchAll(run)].map(at => unknown(at, role, cost + costPerCharacter * at[0].length)),
   );
   const characters = [...text.matchAll(/[^a-z\d]/gu)].map(at =>
     JAPANESE_LETTER.test(at[0])

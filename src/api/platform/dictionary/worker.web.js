@@ -76,6 +76,7 @@ const dictionary = {
       return earlier ?? Promise.reject(error);
     });
     db = new pool.OpfsSAHPoolDb(name);
+    db.exec('PRAGMA query_only = ON');
   },
 
   /**

@@ -1,0 +1,116 @@
+/** @import {PartOfSpeech} from '../../../src/api/core/words.js' */
+/** @import {Translation} from './translations.js' */
+import {keyOf} from '../../../src/api/dictionary/english/tokens.js';
+import {fold} from '../../../src/api/dictionary/fold.js';
+import {glossAs} from './translations.js';
+
+/**
+ * @typedef {object} Evidence
+ * @property {number} familiarity Of the Japanese word.
+ * @property {number} votes How many of FreeDict's senses give it.
+ * @property {number} distance From the Japanese word's main meaning, by EDICT.
+ */
+
+const MAX_GLOSSES = 6;
+/** A gloss that scores this far below the best is left out, unless it is good in itself. */
+const MAX_SCORE_GAP = 35;
+const GOOD_SCORE = 22;
+const LISTED_SCORE = 21;
+const DISTANCE_WITHOUT_EDICT = 30;
+
+/** What the sources say of one headword as one part of speech. */
+export class UseDraft {
+  /** @type {Map<string, Evidence>} */
+  #evidence = new Map();
+  /** Glosses that take the place of the evidence. @type {string[]} */
+  given = [];
+  frequency = 0;
+
+  /** @param {PartOfSpeech} partOfSpeech */
+  constructor(partOfSpeech) {
+    this.partOfSpeech = partOfSpeech;
+  }
+
+  /**
+   * @param {Translation} translation
+   * @param {{votes?: number, distance?: number}} support
+   */
+  add(translation, {votes = 0, distance = Infinity}) {
+    // Two spellings of one word are one gloss.
+    const spelled = (/** @type {string} */ word) => glossAs({...translation, word}, this.partOfSpeech);
+    const gloss =
+      translation.spellings.map(spelled).find(other => this.#evidence.has(other)) ??
+      spelled(translation.word);
+    const known = this.#evidence.get(gloss) ?? {familiarity: translation.familiarity, votes: 0, distance};
+    this.#evidence.set(gloss, {
+      ...known,
+      votes: known.votes + votes,
+      distance: Math.min(known.distance, distance),
+    });
+  }
+
+  /** Whether a dictionary lists it, rather than only using it in a gloss. */
+  get listed() {
+    return this.given.length > 0 || [...this.#evidence.values()].some(({votes}) => votes > 0);
+  }
+
+  /** What both sources give, what is familiar and what is a word's main meaning come first. */
+  get glosses() {
+    if (this.given.length > 0) {
+      return this.given;
+    }
+    const ranked = [...this.#evidence]
+      .map(([gloss, {familiarity, votes, distance}]) => ({
+        gloss,
+        score:
+          familiarity -
+          (distance === Infinity ? DISTANCE_WITHOUT_EDICT : distance) +
+          (votes > 0 ? LISTED_SCORE + 5 * Math.log2(1 + votes) : 0),
+      }))
+      .sort((a, b) => b.score - a.score);
+    return ranked
+      .filter(({score}) => score >= Math.min(ranked[0].score - MAX_SCORE_GAP, GOOD_SCORE))
+      .slice(0, MAX_GLOSSES)
+      .map(({gloss}) => gloss);
+  }
+}
+
+export class EntryDraft {
+  /** @type {Map<PartOfSpeech, UseDraft>} */
+  uses = new Map();
+  isTerm = false;
+  isGrammarWord = false;
+
+  /** @param {string} headword */
+  constructor(headword) {
+    this.headword = headword;
+    this.key = keyOf(fold(headword));
+    this.capitalized = /\p{Lu}/u.test(headword);
+  }
+
+  /** @param {PartOfSpeech} partOfSpeech */
+  as(partOfSpeech) {
+    const use = this.uses.get(partOfSpeech) ?? new UseDraft(partOfSpeech);
+    this.uses.set(partOfSpeech, use);
+    return use;
+  }
+}
+
+export class Drafts {
+  /** @type {Map<string, EntryDraft>} */
+  #drafts = new Map();
+
+  all = () => [...this.#drafts.values()];
+
+  /**
+   * "March" and "march" are two entries; "well-known" and "well known" are one.
+   * @param {string} headword
+   */
+  of(headword) {
+    const fresh = new EntryDraft(headword);
+    const id = `${fresh.key} ${fresh.capitalized}`;
+    const draft = this.#drafts.get(id) ?? fresh;
+    this.#drafts.set(id, draft);
+    return draft;
+  }
+}
