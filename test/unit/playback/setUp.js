@@ -3,13 +3,13 @@ import {playableSeconds, segmentIndexAt} from '../../../src/api/core/timeline.js
 import {createLibrary} from '../../../src/api/library/index.js';
 import {joinedAudioPath, partPath} from '../../../src/api/library/paths.js';
 import {createPlayback} from '../../../src/api/playback/index.js';
+import {toneIn, toneSamples} from '../../../tools/stand-in/tones.js';
 import {createNodeAudio} from '../../platform/audio.js';
 import {createNodeDevice} from '../../platform/device.js';
 import {createNodeFiles} from '../../platform/files.js';
 import {createNodeSqlite} from '../../platform/sqlite.js';
 import {anEpisode} from '../../support/episodes.js';
 import {tempFolder} from '../../support/tempFolder.js';
-import {pitchOf, tone} from '../../support/tones.js';
 
 const HEADER = Buffer.alloc(WAV_HEADER_BYTES).toString('base64');
 const hertzOf = index => 300 + 100 * index;
@@ -54,7 +54,7 @@ export async function setUp(t, folder = tempFolder(t)) {
       id,
       async record(...lines) {
         for (const line of lines) {
-          const samples = tone(hertzOf(line), lineSeconds[line]);
+          const samples = toneSamples(hertzOf(line), lineSeconds[line]);
           await files.write(partOf(line), [HEADER, samples.toString('base64')]);
           await library.sql.batch([
             [
@@ -92,7 +92,7 @@ export async function setUp(t, folder = tempFolder(t)) {
     /** Closing an episode that is not open does nothing but wait for the engine. */
     settled: () => playback.close('no such episode'),
     highlightedLine: () => segmentIndexAt(shown.script.segments, shown.clock.positionSec),
-    soundingLine: () => Math.round((pitchOf(audio.samplesAhead(360)) - hertzOf(0)) / 100) + 0,
+    soundingLine: () => (toneIn(audio.samplesAhead(360)) - hertzOf(0)) / 100,
     savedPosition: async id => (await library.episodes.get(id)).lastPositionSec,
   };
 }

@@ -1,11 +1,13 @@
 /** @import {Language, Segment} from '../../../api/core/types.js' */
-import {Text as NativeText} from 'react-native';
+import {use} from 'react';
+import {Text as NativeText, View} from 'react-native';
 import {glossLanguage} from '../../../api/core/words.js';
 import {selectMarkedWord, wordTapped} from '../../../reducers/lookup.js';
 import {lineRequested, selectIsTranslated} from '../../../reducers/player.js';
 import {useAppDispatch, useAppSelector} from '../../hooks.js';
 import {makeStyles, radius, space, type} from '../../theme.js';
 import {Text} from '../../ui/Text.js';
+import {ScrollerContext} from './scroller.js';
 import {TappableText} from './TappableText';
 
 /** @type {(size: {fontSize: number, lineHeight: number}, scale: number) => object} */
@@ -21,6 +23,7 @@ const scaled = ({fontSize, lineHeight}, scale) => ({
 export function LineText({segment, language, scale}) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const scroller = use(ScrollerContext);
   const {text, translation} = segment;
   const isTranslated = useAppSelector(state => selectIsTranslated(state, segment));
   const word = useAppSelector(state => {
@@ -30,24 +33,26 @@ export function LineText({segment, language, scale}) {
 
   return (
     <>
-      <TappableText
-        testID="line-text"
-        variant="reading"
-        language={language}
-        color={segment.startSec === null ? 'faintInk' : 'ink'}
-        style={scaled(type.reading, scale)}
-        onTap={offset =>
-          dispatch(offset === null ? lineRequested(segment.index) : wordTapped({segment, offset}))
-        }
-      >
-        {text.slice(0, word?.start)}
-        {word && (
-          <NativeText testID="marked-word" style={styles.marked}>
-            {text.slice(word.start, word.end)}
-          </NativeText>
-        )}
-        {word && text.slice(word.end)}
-      </TappableText>
+      <View collapsable={false} ref={word ? scroller?.markedTextRef : undefined}>
+        <TappableText
+          testID="line-text"
+          variant="reading"
+          language={language}
+          color={segment.startSec === null ? 'faintInk' : 'ink'}
+          style={scaled(type.reading, scale)}
+          onTap={offset =>
+            dispatch(offset === null ? lineRequested(segment.index) : wordTapped({segment, offset}))
+          }
+        >
+          {text.slice(0, word?.start)}
+          {word && (
+            <NativeText testID="marked-word" style={styles.marked}>
+              {text.slice(word.start, word.end)}
+            </NativeText>
+          )}
+          {word && text.slice(word.end)}
+        </TappableText>
+      </View>
       {isTranslated && translation !== null && (
         <Text
           testID="translation"

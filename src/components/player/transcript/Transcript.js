@@ -16,7 +16,7 @@ import {AutoScroll} from './AutoScroll.js';
 import {ChapterHeading} from './ChapterHeading.js';
 import {transcriptAccessibility} from './lineAccessibility';
 import {LineRow} from './LineRow.js';
-import {createScroller} from './scroller.js';
+import {createScroller, ScrollerContext} from './scroller.js';
 
 // About 70 characters at the standard size, and the gutter and margin around them.
 const TEXT_WIDTH = 620;
@@ -65,19 +65,22 @@ export const Transcript = memo(
 
     return (
       <View
+        ref={scroller.viewRef}
         testID="transcript"
         {...transcriptAccessibility(segments, t.player.transcript)}
         style={styles.fill}
       >
-        <FlashList
-          {...scroller.listProps}
-          data={segments}
-          keyExtractor={lineId}
-          renderItem={renderLine}
-          drawDistance={400}
-          tabIndex={0}
-          contentContainerStyle={styles.content}
-        />
+        <ScrollerContext value={scroller}>
+          <FlashList
+            {...scroller.listProps}
+            data={segments}
+            keyExtractor={lineId}
+            renderItem={renderLine}
+            drawDistance={400}
+            tabIndex={0}
+            contentContainerStyle={styles.content}
+          />
+        </ScrollerContext>
         <AutoScroll scroller={scroller} scale={scale} />
         {browser}
       </View>

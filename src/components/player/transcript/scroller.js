@@ -1,22 +1,30 @@
 /** @import {FlashListRef} from '@shopify/flash-list' */
 /** @import {NativeScrollEvent, NativeSyntheticEvent} from 'react-native' */
 /** @import {Segment} from '../../../api/core/types.js' */
+import {createContext} from 'react';
 import {Emitter} from '../../../api/core/emitter.js';
 
 // Shares of the view's height: where a line is brought to, and how far down it may end before it is.
 const RESTING_PLACE = 0.2;
 const LOWEST_PLACE = 0.8;
 const READER_SLACK = 32;
+const WORD_MARGIN = 72;
+
+/** @typedef {import('react').ComponentRef<typeof import('react-native').View> | null} Box */
 
 /**
  * Moves the transcript, and notices when the reader does. A scroll event does not say who caused it, but ours
  * only ever close in on their goal, so one that moves away is the reader's.
  */
 export function createScroller() {
-  /** @type {Emitter<'resized' | 'readerScrolled'>} */
+  /** @type {Emitter<'laidOut' | 'readerScrolled'>} */
   const events = new Emitter();
   /** @type {FlashListRef<Segment> | null} */
   let list = null;
+  /** @type {Box} */
+  let view = null;
+  /** @type {Box} */
+  let markedText = null;
   let isLoaded = false;
   let jumpsInFlight = 0;
   let lastViewSize = '';
@@ -56,21 +64,28 @@ export function createScroller() {
       jumpsInFlight += 1;
       await list.scrollToIndex({index, viewOffset: -gap});
       jumpsInFlight -= 1;
+      events.emit('laidOut');
     } else if (distance >= 1) {
       list.scrollToOffset({offset: Math.max(0, place.top - gap), animated});
     }
   }
 
   /** @param {NativeSyntheticEvent<NativeScrollEvent>} event */
-  function onScroll({nativeEvent: {contentOffset, contentSize, layoutMeasurement: view}}) {
+  function onScroll({
+    nativeEvent: {
+      contentOffset,
+      contentSize,
+      layoutMeasurement: {width, height},
+    },
+  }) {
     const place = goal && measure(goal.index);
-    const viewSize = `${view.width} ${view.height}`;
+    const viewSize = `${width} ${height}`;
     const wasResized = lastViewSize !== '' && lastViewSize !== viewSize;
     lastViewSize = viewSize;
     if (!goal || !place || jumpsInFlight > 0 || wasResized) {
       return;
     }
-    const reachable = Math.max(0, Math.min(place.top - goal.gap, contentSize.height - view.height));
+    const reachable = Math.max(0, Math.min(place.top - goal.gap, contentSize.height - height));
     const distance = Math.abs(contentOffset.y - reachable);
     goal.closest = Math.min(goal.closest, distance);
     if (distance > goal.closest + READER_SLACK) {
@@ -81,14 +96,21 @@ export function createScroller() {
   return {
     subscribe: events.subscribe,
 
+    viewRef: (/** @type {Box} */ mounted) => void (view = mounted),
+
+    /** @param {Box} mounted The text of the line that holds the marked word. */
+    markedTextRef(mounted) {
+      markedText = mounted;
+    },
+
     listProps: {
       ref: (/** @type {FlashListRef<Segment> | null} */ mounted) => void (list = mounted),
       onScroll,
       onScrollBeginDrag: () => events.emit('readerScrolled'),
-      onLayout: () => events.emit('resized'),
+      onLayout: () => events.emit('laidOut'),
       onLoad() {
         isLoaded = true;
-        events.emit('resized');
+        events.emit('laidOut');
       },
     },
 
@@ -107,15 +129,21 @@ export function createScroller() {
       ),
 
     /**
-     * Shows the whole line by the least move, or, if it is too tall, the part around a word.
+     * Moves as little as it can. A tablet cannot measure a span, so the word's place is judged from how far
+     * into the text it comes.
      * @type {(index: number, shareOfText: number, animated: boolean) => Promise<void>}
      */
     showWord: (index, shareOfText, animated) =>
       bring(
         index,
-        ({gap, height, viewHeight}) => {
-          const room = viewHeight - height;
-          return room >= 0 ? Math.min(Math.max(gap, 0), room) : room * shareOfText;
+        ({gap, viewHeight}) => {
+          if (!markedText || !view) {
+            return 0;
+          }
+          const text = markedText.getBoundingClientRect();
+          const y = text.top - view.getBoundingClientRect().top + text.height * shareOfText;
+          const margin = Math.min(WORD_MARGIN, viewHeight / 2);
+          return gap + Math.min(Math.max(y, margin), viewHeight - margin) - y;
         },
         animated,
       ),
@@ -123,3 +151,5 @@ export function createScroller() {
 }
 
 /** @typedef {ReturnType<typeof createScroller>} Scroller */
+
+export const ScrollerContext = createContext(/** @type {Scroller | null} */ (null));
