@@ -1,10 +1,10 @@
 /** @import {Response} from 'openai/resources/responses/responses' */
 /** @import {ResearchSource} from '../core/types.js' */
 import {MAX_RESEARCH_SOURCES} from '../core/limits.js';
+import {WEB_ADDRESS} from '../core/webAddress.js';
 import {toPlainSpeech} from './lineChecks.js';
 
 const MAX_SNIPPET_CHARS = 500;
-const WEB_ADDRESS = /^https?:\/\/([^\s/?#]+)\S*$/i;
 const CITATION_LINK = /\(?\[[^\]]*\]\(\S*\)/g;
 const SENTENCE_BREAK = /\n|(?<=[.!?])\s+(?![a-z\d])|(?<=[。！？])/;
 

@@ -39,12 +39,21 @@ export function sleep(ms, signal) {
 export function startWatchdog({idleMs, callMs}, onTimeout) {
   const bark = () => onTimeout(new AppError('timeout'));
   const overall = setTimeout(bark, callMs);
-  let idle = setTimeout(bark, idleMs);
+  let idle = setTimeout(checkIdle, idleMs);
+  // Feeding only notes the time, since it happens hundreds of times a second.
+  let fedAt = performance.now();
+
+  function checkIdle() {
+    const leftMs = fedAt + idleMs - performance.now();
+    if (leftMs > 0) {
+      idle = setTimeout(checkIdle, leftMs);
+    } else {
+      bark();
+    }
+  }
+
   return {
-    feed() {
-      clearTimeout(idle);
-      idle = setTimeout(bark, idleMs);
-    },
+    feed: () => void (fedAt = performance.now()),
     stop() {
       clearTimeout(idle);
       clearTimeout(overall);
