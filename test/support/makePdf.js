@@ -2,7 +2,8 @@
 import {randomBytes} from 'node:crypto';
 import {writeFileSync} from 'node:fs';
 import path from 'node:path';
-import {PDFDocument, PDFString} from '@cantoo/pdf-lib';
+import {PDFDocument, PDFHexString} from '@cantoo/pdf-lib';
+import {FONTS} from './pdfFonts.js';
 import {tempFolder} from './tempFolder.js';
 
 export const PAGE = {width: 595, height: 842};
@@ -59,10 +60,8 @@ export async function savePdf(t, bytes, name = 'lesson.pdf') {
 }
 
 /**
- * Each page is a list of runs, `{text, x, y, size, font, degrees}`, with y measured down from the top.
- * `font` is `unicode` (the default: any text, through a ToUnicode map), `japanese` or `vertical` (through Adobe's
- * CMaps), or `named` (`text` lists glyph names, which its ToUnicode map leaves out).
- * Latin letters are half an em wide, and Japanese characters a whole one.
+ * Each page is a list of runs, `{text, x, y, size, font, degrees, actualText}`, with y measured down from the top
+ * and `font` one of `FONTS`.
  */
 export async function makePdf(pages, {imageBytes = 0, encrypt, rotate = 0} = {}) {
   const document = await PDFDocument.create({updateMetadata: false});
@@ -70,11 +69,7 @@ export async function makePdf(pages, {imageBytes = 0, encrypt, rotate = 0} = {})
   const fonts = makeFonts(context, pages.flat());
   const Font = Object.fromEntries(Object.entries(fonts).map(([name, {ref}]) => [name, ref]));
   for (const runs of pages) {
-    const operators = runs.map(({text, x, y, size = 10, font = 'unicode', degrees = 0}) => {
-      const [cos, sin] = [Math.cos, Math.sin].map(part => part((degrees * Math.PI) / 180));
-      const matrix = [cos, sin, -sin, cos, x, PAGE.height - y].map(value => value.toFixed(3)).join(' ');
-      return `BT /${font} ${size} Tf ${matrix} Tm <${fonts[font].encode(text)}> Tj ET`;
-    });
+    const operators = runs.map(run => draw(run, fonts));
     const XObject = imageBytes ? {Scan: noiseImage(context, imageBytes)} : {};
     const picture = imageBytes ? [`q ${PAGE.width} 0 0 ${PAGE.height} 0 0 cm /Scan Do Q`] : [];
     const {node} = document.addPage([PAGE.width, PAGE.height]);
@@ -96,71 +91,19 @@ function noiseImage(context, bytes) {
   );
 }
 
-const hex = (number, digits) => number.toString(16).padStart(digits, '0');
-const utf16 = text => Buffer.from(text, 'utf16le').swap16().toString('hex');
-
 function makeFonts(context, runs) {
-  const glyphsOf = name => [
-    ...new Set(runs.flatMap(({text, font = 'unicode'}) => (font === name ? [...text] : []))),
-  ];
-  const font = (dictionary, encode) => ({
-    ref: context.register(context.obj({Type: 'Font', ...dictionary})),
-    encode,
+  const fonts = Object.entries(Object.groupBy(runs, run => run.font ?? 'unicode')).map(([name, used]) => {
+    const {dictionary, encode} = FONTS[name](context, [...new Set(used.flatMap(run => [...run.text]))]);
+    return [name, {encode, ref: context.register(context.obj({Type: 'Font', ...dictionary}))}];
   });
-  const toUnicode = (pairs, digits) =>
-    context.register(
-      context.flateStream(
-        `1 begincodespacerange <${'0'.repeat(digits)}> <${'f'.repeat(digits)}> endcodespacerange
-        ${pairs.length} beginbfchar ${pairs.map(([code, text]) => `<${hex(code, digits)}> <${utf16(text)}>`).join(' ')} endbfchar`,
-      ),
-    );
-  const composite = (Encoding, ordering, W) => ({
-    Subtype: 'Type0',
-    BaseFont: 'HeiseiMin-W3',
-    Encoding,
-    DescendantFonts: [
-      {
-        Type: 'Font',
-        Subtype: 'CIDFontType0',
-        BaseFont: 'HeiseiMin-W3',
-        CIDSystemInfo: {Registry: PDFString.of('Adobe'), Ordering: PDFString.of(ordering), Supplement: 0},
-        FontDescriptor: {Type: 'FontDescriptor', FontName: 'HeiseiMin-W3', Flags: 4},
-        W,
-      },
-    ],
-  });
+  return Object.fromEntries(fonts);
+}
 
-  const characters = glyphsOf('unicode');
-  const names = glyphsOf('named');
-  const coded = (glyphs, digits) => text =>
-    [...text].map(glyph => hex(glyphs.indexOf(glyph) + 1, digits)).join('');
-  const widths = characters.map(character =>
-    /[\u2e80-\u9fff\ufe10-\ufe4f\uff01-\uff60]/.test(character) ? 1000 : 500,
-  );
-  return {
-    unicode: font(
-      {
-        ...composite('Identity-H', 'Identity', [1, widths]),
-        ToUnicode: toUnicode(
-          characters.map((character, index) => [index + 1, character]),
-          4,
-        ),
-      },
-      coded(characters, 4),
-    ),
-    japanese: font(composite('UniJIS-UTF16-H', 'Japan1', [1, 230, 500]), utf16),
-    vertical: font(composite('UniJIS-UTF16-V', 'Japan1', [1, 230, 500]), utf16),
-    named: font(
-      {
-        Subtype: 'Type1',
-        BaseFont: 'Times-Roman',
-        Encoding: {Differences: [1, ...names]},
-        ToUnicode: toUnicode(
-          names.map((_, index) => [index + 1, '\0']),
-          2,
-        ),
-      },
-      coded(names, 2),
-    ),
-  };
+function draw({text, x, y, size = 10, font = 'unicode', degrees = 0, actualText}, fonts) {
+  const [cos, sin] = [Math.cos, Math.sin].map(part => part((degrees * Math.PI) / 180));
+  const matrix = [cos, sin, -sin, cos, x, PAGE.height - y].map(value => value.toFixed(3)).join(' ');
+  const drawing = `BT /${font} ${size} Tf ${matrix} Tm <${fonts[font].encode(text)}> Tj ET`;
+  return actualText
+    ? `/Span <</ActualText ${PDFHexString.fromText(actualText)}>> BDC ${drawing} EMC`
+    : drawing;
 }

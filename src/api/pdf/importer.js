@@ -21,18 +21,17 @@ import {readPdf} from './readPdf.js';
 const SERVICE_MAY_READ = ['pdf-too-little-text', 'pdf-garbled', 'pdf-reader-failed'];
 
 /**
- * Picks and reads a PDF, and holds it until the next successful pick or `discard`.
+ * Picks and reads a PDF, and holds it until another is picked or it is discarded.
  * @param {Pick<Platform, 'picker' | 'pdf'>} platform
  */
 export function createImporter({picker, pdf}) {
   /** @type {PickedPdf | null} */
   let current = null;
 
-  /** @param {PickedPdf | null} next */
-  async function hold(next) {
-    const previous = current;
-    current = next;
-    await previous?.file.close();
+  async function discard() {
+    const discarded = current;
+    current = null;
+    await discarded?.file.close();
   }
 
   return {
@@ -47,19 +46,21 @@ export function createImporter({picker, pdf}) {
         return null;
       }
       onPicked?.(picked.name);
-      const file = await open(picked);
-      const reading = await readPdf(pdf, file, {onProgress, signal});
-      if (!reading) {
-        await file.close();
+      await discard();
+      const file = await open(picked, signal);
+      if (!file) {
         return null;
       }
-      if ('refusal' in reading && !SERVICE_MAY_READ.includes(reading.refusal)) {
-        await file.close();
+      const reading = await readPdf(pdf, file, {onProgress, signal});
+      if (reading && ('text' in reading || SERVICE_MAY_READ.includes(reading.refusal))) {
+        current = {fileName: picked.name, file, reading};
+        return summarise(current);
+      }
+      await file.close();
+      if (reading && 'refusal' in reading) {
         throw new AppError(reading.refusal);
       }
-      const next = {fileName: picked.name, file, reading};
-      await hold(next);
-      return summarise(next);
+      return null;
     },
 
     /**
@@ -77,18 +78,27 @@ export function createImporter({picker, pdf}) {
         : {fileName, pageCount, copyScanTo: path => file.copyTo(path)};
     },
 
-    discard: () => hold(null),
+    discard,
   };
 }
 
-/** @param {PickedFile} picked */
-async function open(picked) {
-  // On a tablet, opening copies the file and may first download it.
+/**
+ * On a tablet, opening copies the file and may first download it. So the size is checked before that, and
+ * cancelling does not wait for it.
+ * @param {PickedFile} picked
+ * @param {AbortSignal} [signal]
+ * @returns {Promise<OpenFile | null>}
+ */
+async function open(picked, signal) {
   if ((picked.size ?? 0) > MAX_PDF_BYTES) {
     throw new AppError('pdf-too-large');
   }
-  return picked.open().catch(error => {
-    throw toFailure(error).code === 'unknown' ? new AppError('pdf-unavailable') : error;
+  return new Promise((resolve, reject) => {
+    signal?.addEventListener('abort', () => resolve(null));
+    picked
+      .open()
+      .then(file => resolve(signal?.aborted ? file.close().then(() => null) : file))
+      .catch(error => reject(toFailure(error).code === 'unknown' ? new AppError('pdf-unavailable') : error));
   });
 }
 

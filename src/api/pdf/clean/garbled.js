@@ -1,15 +1,16 @@
 /**
  * A font with a missing or wrong character map looks right on the page and reads as nonsense. Each test below knows
- * one kind of nonsense, and none of them needs to know the language.
+ * one kind of nonsense, and passes real text in any language.
  */
 
 /** @import {English} from './english.js' */
 import {countCharacters, sum} from './statistics.js';
 
-// Besides non-characters: rare ideographs and archaic marks where glyph numbers land, and runs of
-// stand-ins or of bytes read as Latin-1.
-const IMPROBABLE = /[\p{Cc}\p{Co}\p{Cn}\uFFFD\u0340-\u0383\u3400-\u4DBF]|[\u00A1-\u00FF‚ƒ„†‡ˆ‰Š‹Œ?□]{4,}/gu;
-const FOREIGN_WORD = /(?:(?![ -\u00FF\u0300-\u033F\u2100-\u214F\u{1D400}-\u{1D7FF}])[\p{L}\p{M}]){2,}/gu;
+// Non-characters, the archaic marks and rare ideographs where glyph numbers land, and bytes read as Latin-1.
+const IMPROBABLE =
+  /(?!\s)[\p{Cc}\p{Co}\p{Cn}\uFFFD\u0340-\u0383\u3400-\u4DBF]|[\u00A1-\u00FF‚ƒ„†‡ˆ‰Š‹Œ]{4,}/gu;
+// Formulas mix Latin-1 and mathematical letters with Greek ones, so those do not count.
+const NON_LATIN_WORD = /(?:(?![ -\u00FF\u0300-\u033F\u2100-\u214F\u{1D400}-\u{1D7FF}])[\p{L}\p{M}]){2,}/gu;
 /** Scripts that are spread over several blocks of Unicode. Any other is known by its block. */
 const SPREAD_SCRIPTS = [
   /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{scx=Hangul}\p{scx=Bopomofo}]/u,
@@ -24,37 +25,34 @@ const NOISE = /[!-'*+;-@^`¡-¿]|\p{Ll}(?=\p{Lu})/gu;
 const TRIGRAM = /(?=([a-z]{3}))/g;
 
 /**
- * @param {string[]} pages
+ * @param {string[]} texts
  * @param {English} english
- * @returns {boolean[]} Whether each page is nonsense.
+ * @returns {boolean[]} Whether each page's text is nonsense.
  */
-export function findGarbled(pages, english) {
+export function findGarbled(texts, english) {
+  // Rules, leaders and ornaments are one character over and over, and say nothing about the rest.
+  const pages = texts.map(text => text.replace(/(.)\1{2,}/g, '$1'));
   const scrambled = pages.map(
-    text => isScrambledLatin(text, english) || isScrambledKana(text) || isSymbolSoup(text),
+    text => isSymbolSoup(text) || isScrambledLatin(text, english) || isScrambledKana(text),
   );
   // A stray page that looks scrambled is more likely to be program code, a table or a kana drill.
-  const widespread = lengthOf(pages.filter((_, page) => scrambled[page])) > 0.2 * lengthOf(pages);
+  const widespread = sum(pages.filter((_, page) => scrambled[page]).map(inkOf)) > 0.4 * sum(pages.map(inkOf));
   return pages.map((text, page) => hasWrongCharacters(text) || (widespread && scrambled[page]));
 }
 
-/** @param {string[]} texts */
-const lengthOf = texts => sum(texts.map(text => countCharacters(text, /\S+/g)));
+/** @param {string} text */
+const inkOf = text => countCharacters(text, /\S+/g);
 
 /** @param {string} text */
-function hasWrongCharacters(text) {
-  const packed = text.replace(/\s/g, '');
-  return (
-    countCharacters(packed, IMPROBABLE) > 0.3 * packed.length || changesOfScript(text) > 0.1 * packed.length
+const hasWrongCharacters = text =>
+  countCharacters(text, IMPROBABLE) > 0.3 * inkOf(text) || changesOfScriptInWords(text) > 0.1 * inkOf(text);
+
+/** @param {string} text */
+function changesOfScriptInWords(text) {
+  const words = (text.match(NON_LATIN_WORD) ?? []).map(word => [...word].map(scriptOf));
+  return sum(
+    words.map(scripts => scripts.slice(1).filter((script, index) => script !== scripts[index]).length),
   );
-}
-
-/** @param {string} text */
-function changesOfScript(text) {
-  const pairs = (text.match(FOREIGN_WORD) ?? []).flatMap(word => {
-    const scripts = [...word].map(scriptOf);
-    return scripts.filter((script, index) => index > 0 && script !== scripts[index - 1]);
-  });
-  return pairs.length;
 }
 
 /** @param {string} character */
@@ -65,28 +63,24 @@ const scriptOf = character =>
  * Subset fonts number their glyphs in order of first use, so words become punctuation and letters in any case.
  * @param {string} text
  */
-function isSymbolSoup(text) {
-  const unruled = text.replace(/(.)\1{2,}/g, '$1');
-  const length = lengthOf([unruled]);
-  return length >= 100 && countCharacters(unruled, NOISE) > 0.25 * length;
-}
+const isSymbolSoup = text => inkOf(text) >= 100 && countCharacters(text, NOISE) > 0.25 * inkOf(text);
 
 /**
- * Even in Polish, four in five runs of three letters also occur in some English word. With letters swapped, about
- * two in five do.
+ * Even in Polish, four in five runs of three letters also occur in some English word. With the letters swapped,
+ * about two in five do.
  * @param {string} text
  * @param {English} english
  */
 function isScrambledLatin(text, english) {
   const trigrams = [...text.toLowerCase().matchAll(TRIGRAM)].map(match => match[1]);
-  const isMostlyLatin =
-    trigrams.length >= Math.max(40, 0.1 * lengthOf([text])) &&
-    countCharacters(text, /[!-~]+/g) > 0.7 * lengthOf([text]);
-  return isMostlyLatin && trigrams.filter(english.hasTrigram).length < 0.7 * trigrams.length;
+  const ink = inkOf(text);
+  const isLatinProse =
+    trigrams.length >= Math.max(40, 0.1 * ink) && countCharacters(text, /[!-~]+/g) > 0.7 * ink;
+  return isLatinProse && trigrams.filter(english.hasTrigram).length < 0.7 * trigrams.length;
 }
 
 /**
- * A dozen hiragana make up more than half of those in real Japanese.
+ * A dozen hiragana make up about half of those in real Japanese.
  * @param {string} text
  */
 function isScrambledKana(text) {

@@ -62,7 +62,10 @@ function continues(lines, index, usualGap) {
   const startsNextColumn = gap < -1.5 && line.start > previous.end && !endsSentence;
   const follows = gap > -0.5 && gap < usualGap + (endsSentence ? 0.25 : 0.75);
   const overlaps = line.start < previous.end && line.end > previous.start - 4 * line.size;
-  return (startsNextColumn || (follows && overlaps)) && wrapped(lines, index, midSentence);
+  return (
+    (startsNextColumn || (follows && overlaps)) &&
+    wrapped(lines, index, midSentence || /\S[-–]$/.test(previous.text))
+  );
 }
 
 /**

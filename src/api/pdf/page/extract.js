@@ -33,18 +33,19 @@ const cMapSource = cMaps =>
  */
 export async function extractPages(bytes, cMaps, onProgress) {
   const document = await openDocument(bytes, cMaps);
+  onProgress(0, document.numPages);
   if (document.numPages > MAX_PDF_PAGES) {
     throw new AppError('pdf-too-many-pages');
   }
   const pages = [];
   for (let number = 1; number <= document.numPages; number++) {
-    onProgress(number - 1, document.numPages);
     pages.push(
       await document
         .getPage(number)
         .then(extractPage)
         .catch(() => null),
     );
+    onProgress(number, document.numPages);
   }
   if (!pages.some(Boolean)) {
     throw new AppError('pdf-damaged');

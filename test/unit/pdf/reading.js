@@ -1,0 +1,19 @@
+import {readPdf} from '../../../src/api/pdf/readPdf.js';
+import {createNodePdf} from '../../platform/pdf.js';
+import {column, makePdf, proseLines} from '../../support/makePdf.js';
+
+export const inMemory = bytes => ({
+  size: bytes.length,
+  readBase64: async (start, length) => bytes.toString('base64', start, start + length),
+});
+
+export const readBytes = async bytes => readPdf(createNodePdf(), inMemory(await bytes));
+
+export const readPages = async (pages, options) => (await readBytes(makePdf(pages, options))).text.pages;
+
+/** The clean text of one page, read in a document that has enough other text to be accepted. */
+export const readPage = async runs => (await readPages([runs, column(proseLines(1), {y: 300})]))[0];
+
+/** Upright glyphs one under another, as browsers and word processors write vertically. */
+export const stack = (text, {x, y, size = 10, ...style}) =>
+  [...text].map((glyph, index) => ({text: glyph, x, y: y + index * size, size, ...style}));
