@@ -25,7 +25,9 @@ export function createDemo() {
       },
 
       write: (request, {kind}) => ({
-        text: JSON.stringify(fitToSchema(ANSWERS[kind](readBrief(request)), request.text?.format?.schema ?? {})),
+        text: JSON.stringify(
+          fitToSchema(ANSWERS[kind](readBrief(request)), request.text?.format?.schema ?? {}),
+        ),
       }),
 
       async speak({text, voice: name, instructions}) {

@@ -79,7 +79,7 @@ export async function startStandIn({
     async admit(call) {
       // Of every three calls, the first waits longest and the third not at all.
       const shuffleMs = (latency.shuffleSec * 1000 * (2 - (admitted++ % 3))) / 2;
-      await Promise.all([director.direct(call), setTimeout(shuffleMs)]);
+      await Promise.all([director.direct(call), shuffleMs > 0 && setTimeout(shuffleMs)]);
       const refuse = faultIn(REFUSALS, call);
       if (refuse) {
         throw refuse({key, call});

@@ -3,24 +3,27 @@
  * whole document, so it chooses the sentences and hands them to each chapter as its key points.
  */
 
-/** @import {Brief, Turn} from '../text/brief.js' */
+/** @import {Brief} from '../text/brief.js' */
 /** @import {Passage} from './passages.js' */
 import {SPEAKING_PACE} from '../../../src/api/core/limits.js';
 import {invalidRequest} from '../protocol/errors.js';
-import {arrangeTurns, speakerAt} from '../text/brief.js';
-import {UNITS_PER_WORD, joinSentences, sizeOf} from '../text/language.js';
+import {arrangeTurns} from '../text/brief.js';
 import {splitSentences} from '../text/sentences.js';
 import {findChapters} from './chapters.js';
 import {keyPassages} from './ranking.js';
-
-const TURN_WORDS = 28;
+import {shareOut} from './turns.js';
 
 // The plan gives a chapter this much more than an even share, since the app sets the budgets later.
 const SPARE = 1.5;
 
 const WORDS = {
   en: {
-    opening: ['Welcome to the demo.', 'We will read you the key sentences of your PDF.', 'Each one comes from the document itself.', 'Let’s begin.'],
+    opening: [
+      'Welcome to the demo.',
+      'We will read you the key sentences of your PDF.',
+      'Each one comes from the document itself.',
+      'Let’s begin.',
+    ],
     close: [
       'Those were the key sentences of your PDF.',
       'With an OpenAI key, you get a real lesson instead, with examples and natural voices. Thanks for listening.',
@@ -29,7 +32,12 @@ const WORDS = {
     announce: (/** @type {string} */ title) => (title.endsWith('?') ? title : `${title}.`),
   },
   ja: {
-    opening: ['デモ版へようこそ。', 'お手元のPDFから、大切な文を選んで読み上げます。', 'どれも資料に書かれている文です。', 'では、始めましょう。'],
+    opening: [
+      'デモ版へようこそ。',
+      'お手元のPDFから、大切な文を選んで読み上げます。',
+      'どれも資料に書かれている文です。',
+      'では、始めましょう。',
+    ],
     close: [
       '以上、PDFの大切な文をお届けしました。',
       'OpenAIのキーを設定すると、例を交えた解説を自然な声で聞けます。お聞きいただき、ありがとうございました。',
@@ -40,38 +48,23 @@ const WORDS = {
 };
 
 /** @param {Passage} passage */
-const toKeyPoint = ({page, text}) => `${page}: ${text}`;
+const toKeyPoint = ({page, heading, text}) => [page, heading, text].join('|');
 
 /** @param {string} keyPoint */
-const toPassage = keyPoint => ({page: parseInt(keyPoint, 10), text: keyPoint.replace(/^\d+: /, '')});
-
-/**
- * Shares sentences among turns of a comfortable length. With two hosts, the last turn is B's.
- * @param {Brief} brief
- * @param {Passage[]} sentences
- * @returns {Turn[]}
- */
-function shareOut(brief, sentences) {
-  const {language, hosts} = brief;
-  const turns = sentences.map(({text, page}) => ({text, pages: [page]}));
-  while (turns.length > 1) {
-    const pairSizes = turns.slice(1).map(({text}, index) => sizeOf(turns[index].text, language) + sizeOf(text, language));
-    const smallest = Math.min(...pairSizes);
-    const endsWell = hosts === 1 || speakerAt(brief, turns.length - 1) === 'B';
-    if (endsWell && (smallest > TURN_WORDS * UNITS_PER_WORD[language] || turns.length <= hosts)) {
-      break;
-    }
-    const at = pairSizes.indexOf(smallest);
-    const [first, second] = turns.slice(at);
-    const pages = [...new Set([...first.pages, ...second.pages])];
-    turns.splice(at, 2, {text: joinSentences([first.text, second.text], language), pages});
-  }
-  return turns;
+function toPassage(keyPoint) {
+  const [page, heading, text] = keyPoint.split('|');
+  return {page: Number(page), heading, text};
 }
+
+/** @param {Passage} passage */
+const sentencesOf = ({text, page}) => splitSentences(text).map(sentence => ({text: sentence.text, page}));
 
 /** @type {(part: 'opening' | 'close') => (brief: Brief) => object} */
 const ownWords = part => brief =>
-  arrangeTurns(brief, WORDS[brief.language][part].slice(brief.written.length).map(text => ({text, pages: []})));
+  arrangeTurns(
+    brief,
+    WORDS[brief.language][part].slice(brief.written.length).map(text => ({text, pages: []})),
+  );
 
 /**
  * The answer to each call, by the name of its schema.
@@ -99,14 +92,17 @@ export const ANSWERS = {
   chapter(brief) {
     const {language, chapter, written, budget} = brief;
     const isUnsaid = (/** @type {Passage} */ {text}) => !written.some(line => line.text.includes(text));
-    const sentencesOf = (/** @type {Passage} */ {text, page}) =>
-      splitSentences(text).map(sentence => ({text: sentence.text, page}));
     const unsaid = chapter.keyPoints.map(toPassage).filter(passage => sentencesOf(passage).some(isUnsaid));
-    const sentences = keyPassages(unsaid, language, budget).flatMap(sentencesOf).filter(isUnsaid);
-    if (written.length === 0 && sentences.length > 0) {
-      sentences.unshift({text: WORDS[language].announce(chapter.title), page: sentences[0].page});
-    }
-    return arrangeTurns(brief, shareOut(brief, sentences));
+    const sentences = keyPassages(unsaid, language, budget).flatMap((passage, index, chosen) => {
+      const isNewSection = passage.heading && passage.heading !== chosen[index - 1]?.heading;
+      const heading = {
+        page: passage.page,
+        text: WORDS[language].announce(passage.heading ?? ''),
+        isHeading: true,
+      };
+      return [...(isNewSection ? [heading] : []), ...sentencesOf(passage)];
+    });
+    return arrangeTurns(brief, shareOut(brief, sentences.filter(isUnsaid)));
   },
 
   opening: ownWords('opening'),

@@ -11,7 +11,8 @@ import {readSections} from './sections.js';
 const LEAST_PROSE_WORDS = 300;
 const LEAST_CHAPTER_WORDS = 60;
 
-const VAGUE_HEADING = /^(?:abstract|introduction|overview|summary|preface|概要|要旨|はじめに|まえがき|序論)$/i;
+const VAGUE_HEADING =
+  /^(?:abstract|introduction|overview|summary|preface|概要|要旨|はじめに|まえがき|序論|exercises)$|\d$/i;
 
 /** @type {(parts: Part[], language: Language) => number} */
 const sizeOfParts = (parts, language) =>
@@ -29,7 +30,12 @@ function readParts(pages, language) {
     const seen = new Set();
     const isNew = (/** @type {Passage} */ {text}) => !seen.has(text) && seen.add(text);
     return sections
-      .map(({heading, paragraphs}) => ({heading, passages: passagesIn(paragraphs, language).filter(isNew)}))
+      .map(({heading, paragraphs}) => ({
+        heading,
+        passages: passagesIn(paragraphs, language)
+          .filter(isNew)
+          .map(passage => ({...passage, heading: heading ?? ''})),
+      }))
       .filter(({passages}) => passages.length > 0);
   });
   const enough = Math.min(LEAST_PROSE_WORDS * UNITS_PER_WORD[language], sizeOfParts(loose, language) / 3);
@@ -62,14 +68,21 @@ function divide(part, language, share) {
  * @param {Set<string>} taken Headings and terms that earlier chapters have used.
  */
 function titleFor(parts, language, taken) {
-  const headings = parts.flatMap(({heading}) => (heading && !taken.has(heading) ? [heading] : []));
-  const heading = headings.find(each => !VAGUE_HEADING.test(each)) ?? headings[0];
-  const terms = [...countTerms(parts.flatMap(({passages}) => passages), language).keys()];
+  const largest = Math.max(...parts.map(part => sizeOfParts([part], language)));
+  const {heading} =
+    parts
+      .filter(part => sizeOfParts([part], language) >= largest / 4)
+      .find(part => part.heading && !taken.has(part.heading) && !VAGUE_HEADING.test(part.heading)) ?? {};
+  const terms = [
+    ...countTerms(
+      parts.flatMap(({passages}) => passages),
+      language,
+    ).keys(),
+  ];
   const words = heading ? [heading] : terms.filter(term => !taken.has(term)).slice(0, 2);
   words.forEach(word => taken.add(word));
   const title = words.join(language === 'ja' ? 'と' : ' and ');
-  const isShouted = language === 'en' && title === title.toUpperCase();
-  return title.charAt(0).toUpperCase() + (isShouted ? title.toLowerCase() : title).slice(1);
+  return title.charAt(0).toUpperCase() + title.slice(1);
 }
 
 /**

@@ -6,7 +6,10 @@ const MYRIADS = ['', 'マン', 'オク', 'チョー'];
 const OWN_WORDS = new Map([
   ['つ', ['ヒトツ', 'フタツ', 'ミッツ', 'ヨッツ', 'イツツ', 'ムッツ', 'ナナツ', 'ヤッツ', 'ココノツ']],
   ['人', ['ヒトリ', 'フタリ']],
-  ['日', ['イチニチ', 'フツカ', 'ミッカ', 'ヨッカ', 'イツカ', 'ムイカ', 'ナノカ', 'ヨーカ', 'ココノカ', 'トーカ']],
+  [
+    '日',
+    ['イチニチ', 'フツカ', 'ミッカ', 'ヨッカ', 'イツカ', 'ムイカ', 'ナノカ', 'ヨーカ', 'ココノカ', 'トーカ'],
+  ],
 ]);
 
 /** @type {(kana: string, mark: string) => string} */
@@ -32,7 +35,8 @@ const fuse = (number, next) =>
     .replace(/キュー\|(?=ガツ|ジ$|ジカン)/, 'ク|')
     .replace('|', '');
 
-const digitByDigit = (/** @type {string} */ digits) => [...digits].map(digit => DIGITS[Number(digit)]).join(' ');
+const digitByDigit = (/** @type {string} */ digits) =>
+  [...digits].map(digit => DIGITS[Number(digit)]).join(' ');
 
 /** @param {string} digits Four at most. */
 const readGroup = digits =>
@@ -64,5 +68,8 @@ export function readNumber(written, counter = {text: '', kana: ''}) {
   const ownWord = OWN_WORDS.get(counter.text)?.[Number(written) - 1];
   // A borrowed unit, such as キロ, leaves the number as it is.
   const isBorrowed = /^[ァ-ー]+$/.test(counter.text);
-  return ownWord ?? (isBorrowed ? number + counter.kana : fuse(number, counter.text === '月' ? 'ガツ' : counter.kana));
+  return (
+    ownWord ??
+    (isBorrowed ? number + counter.kana : fuse(number, counter.text === '月' ? 'ガツ' : counter.kana))
+  );
 }

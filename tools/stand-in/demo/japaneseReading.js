@@ -16,11 +16,14 @@ const LETTER_NAMES = `エー ビー シー ディー イー エフ ジー エイ
   エヌ オー ピー キュー アール エス ティー ユー ブイ ダブリュー エックス ワイ ゼット`.split(/\s+/);
 
 /** @type {(pairs: string) => Map<string, string>} */
-const table = pairs => new Map([...pairs.matchAll(/(\S+):(\S+)/g)].map(([, written, said]) => [written, said]));
+const table = pairs =>
+  new Map([...pairs.matchAll(/(\S+):(\S+)/g)].map(([, written, said]) => [written, said]));
 
 const SYMBOLS = table(`%:パーセント =:イコール +:プラス −:マイナス ×:カケル ÷:ワル &:アンド °:ド
   α:アルファ β:ベータ γ:ガンマ δ:デルタ θ:シータ λ:ラムダ μ:ミュー π:パイ σ:シグマ ω:オメガ`);
-const UNITS = table(`mm:ミリ cm:センチ m:メートル km:キロメートル mg:ミリグラム g:グラム kg:キログラム °C:度`);
+const UNITS = table(
+  `mm:ミリ cm:センチ m:メートル km:キロメートル mg:ミリグラム g:グラム kg:キログラム °C:度`,
+);
 
 const VOWEL_ROWS = [
   'アカガサザタダナハバパマヤラワャァ',
@@ -41,9 +44,15 @@ const toKatakana = (/** @type {string} */ text) => text.replace(/[ぁ-ゖ]/g, ka
 const keepToKnownSounds = katakana =>
   katakana
     .replace(/[ヵヶ]/g, 'カ')
-    .replace(/(?<![ツフヴ])ァ|(?<![ウテデフヴ])ィ|(?<![トド])ゥ|(?<![ウシジチフヴ])ェ|(?<![ウフヴ])ォ|ヮ/g, small => shift(small, 1))
+    .replace(
+      /(?<![ツフヴ])ァ|(?<![ウテデフヴ])ィ|(?<![トド])ゥ|(?<![ウシジチフヴ])ェ|(?<![ウフヴ])ォ|ヮ/g,
+      small => shift(small, 1),
+    )
     .replace(/(?<![キギシジチヂニヒビピミリテデフ])[ャュョ]/g, small => shift(small, 1))
-    .replace(/([^ー]?)ー+/g, (_, kana) => kana + (kana && (VOWEL_ROWS.find(row => row.includes(kana))?.[0] ?? '')))
+    .replace(
+      /([^ー]?)ー+/g,
+      (_, kana) => kana + (kana && (VOWEL_ROWS.find(row => row.includes(kana))?.[0] ?? '')),
+    )
     .replace(/ッ+(?=[ヴッ])/g, '');
 
 /** Several hundred megabytes, so it is loaded only for Japanese. */
@@ -113,6 +122,14 @@ export function readJapanese(text, tokenizer) {
   }
   return spoken
     .split(/([A-Za-z]+(?: +[A-Za-z]+)*)/)
-    .map((part, index) => /** @type {Run} */ ({language: index % 2 ? 'en' : 'ja', text: keepToKnownSounds(part).replace(/ +(?=[ 、。?!])/g, '').trim()}))
+    .map(
+      (part, index) =>
+        /** @type {Run} */ ({
+          language: index % 2 ? 'en' : 'ja',
+          text: keepToKnownSounds(part)
+            .replace(/ +(?=[ 、。?!])/g, '')
+            .trim(),
+        }),
+    )
     .filter(run => run.text !== '');
 }

@@ -9,7 +9,7 @@ const COMMON_WORDS = new Set(
   next often once only other others over perhaps rather same second several should since some still such than that
   their them then there these they this those three through thus under until upon used uses using very well were
   what when where whether which while whose will with within without would your
-  場合 必要 問題 方法 以上 以下 場所 自分 全体 今回 一般`.split(/\s+/),
+  order 場合 必要 問題 方法 以上 以下 場所 自分 全体 今回 一般`.split(/\s+/),
 );
 
 const TERM = {en: /\p{L}{4,}/gu, ja: /[ァ-ヶー]{3,}|\p{Script=Han}{2,}/gu};
@@ -46,7 +46,7 @@ export function countTerms(passages, language) {
 
 /**
  * The best passages that fit a budget, in their own order. A passage is good when it uses the terms that the
- * others do, comes early, or defines something.
+ * others do, comes early under its heading, or defines something.
  * @param {Passage[]} passages
  * @param {Language} language
  * @param {number} budget
@@ -60,7 +60,8 @@ export function keyPassages(passages, language, budget) {
     const centrality = weight / (terms.length + 2) / Math.log(highest + 1);
     const definition = DEFINES[language].test(passage.text) ? 0.15 : 0;
     const aside = SPEAKS_OF_ITSELF[language].test(passage.text) ? 0.15 : 0;
-    return {passage, score: centrality + 0.4 / (index + 1) + definition - aside};
+    const place = index - passages.findIndex(({heading}) => heading === passage.heading);
+    return {passage, score: centrality + 0.5 / (place + 1) + definition - aside};
   });
 
   const chosen = new Set();

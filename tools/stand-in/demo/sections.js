@@ -13,6 +13,7 @@ const CAPTION = /^(?:(?:Figure|Fig\.|Table|図|表|写真) ?[\dIVX]|\([a-z]\) |�
 const FOOTNOTE = /^(?:\d{1,2}(?![\d\s.,年月日つ人個回次])|[*†‡¹²³⁴-⁹])/;
 const APPARATUS =
   /^(?:references|bibliography|works cited|acknowledge?ments?|(?:table of )?contents|index|(?:参考|引用)?文献|謝辞|目次|索引)$/i;
+const ADDRESS_OR_DATE = /\d{5}|\d ?[月日]|^\d{2,} | [ivx]+$/;
 const SENTENCE_END = /[.?!:。．？！][”"’」』）)]*[¹²³⁰-⁹]*$/;
 
 /** @param {string} text */
@@ -27,11 +28,15 @@ function headingIn(line, nextLine) {
   const words = line.replace(NUMBERING, '');
   const isJapanese = JAPANESE_CHAR.test(words);
   const looksLikeOne = isJapanese
-    ? /^[\p{L}\d][\p{L}\d 、・「」：:?？-]{1,29}$/u.test(words) && !/[、：:]$/.test(words)
+    ? /^(?=.*\p{L}{2})[\p{L}\d][\p{L}\d 、・「」：:?？-]{1,29}$/u.test(words) &&
+      !/(?:[、：:をがで]|[^と]は|ると|[うこ]に)$/.test(words)
     : /^\p{Lu}(?=.*\p{L}{3})[\p{L}\d ,:’'&?-]{2,60}[\p{L}\d?]$/u.test(words);
   const isListStep = isJapanese && /^\d+\. .*[ぁ-ん]$/.test(line);
   const leadsText = isProse(nextLine) || /^\d+(\.\d+)* /.test(line);
-  return APPARATUS.test(words) || (looksLikeOne && leadsText && !isListStep) ? words : null;
+  const isHeading = looksLikeOne && leadsText && !isListStep && !ADDRESS_OR_DATE.test(line);
+  // The voice would spell out a heading in capitals.
+  const calm = /^[A-Z]+( [A-Z]+)+$|^[A-Z]{7,}$/.test(words) ? words[0] + words.slice(1).toLowerCase() : words;
+  return isHeading || APPARATUS.test(words) ? calm : null;
 }
 
 /**
@@ -75,6 +80,7 @@ export function readSections(pages) {
   /** @type {{heading: string | null, paragraphs: (typeof lines)[]}} */
   let section = {heading: null, paragraphs: []};
   const sections = [section];
+  let firstHeadingPage;
   for (const [index, {page, text}] of lines.entries()) {
     const nextLine = lines[index + 1]?.text ?? '';
     const paragraph = section.paragraphs.at(-1);
@@ -82,13 +88,16 @@ export function readSections(pages) {
     if (heading) {
       section = {heading, paragraphs: []};
       sections.push(section);
+      firstHeadingPage ??= page;
     } else if (paragraph && continues(paragraph[paragraph.length - 1].text, text)) {
       paragraph.push({page, text});
     } else if (!nextLine.startsWith('— ')) {
       section.paragraphs.push([{page, text: text.replace(BULLET, '')}]);
     }
   }
+  // What comes before a heading on the first page is a title block or an epigraph.
   return sections
+    .slice(firstHeadingPage === 1 ? 1 : 0)
     .filter(({heading}) => !APPARATUS.test(heading ?? ''))
     .map(({heading, paragraphs}) => ({heading, paragraphs: paragraphs.map(sentencesOf)}));
 }

@@ -12,7 +12,7 @@ import {loadTokenizer, readJapanese} from './japaneseReading.js';
 /** The rates are those at which each language comes out at the pace that episodes are planned for. */
 const VOICES = {en: {name: 'en-us', rate: 155}, ja: {name: 'ja', rate: 130}};
 
-// The app takes a much shorter recording for one that was cut off. Latin letters in Japanese can come close.
+// The app takes a much shorter recording for one that was cut off, and a line of short words can come close.
 const LEAST_SHARE_OF_USUAL_LENGTH = 0.65;
 
 /**

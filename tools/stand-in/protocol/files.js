@@ -14,7 +14,8 @@ export async function uploadFile({req, backend, files, run, sendJson}) {
   const form = await new Response(await buffer(req), {headers}).formData().catch(() => {
     throw invalidRequest('invalid_form', 'The body is not multipart form data.');
   });
-  const body = Object.fromEntries(form);
+  // React Native's types replace FormData with one that cannot be iterated.
+  const body = Object.fromEntries(Object(form));
   await run({kind: 'upload', body}, async call => {
     const {file, purpose, 'expires_after[seconds]': lifeSec} = validate(upload, body);
     if (!file.name.endsWith('.pdf') || !(await file.slice(0, 1024).text()).includes('%PDF-')) {

@@ -52,14 +52,13 @@ export function firstTokenSec(latency, inputTokens) {
  */
 
 /**
- * Sends each event when it is due. Times count from one start, so late timers do not add up.
+ * Sends each event when it is due. Times count from one start, so late timers and our own work add nothing.
  * @template Event
  * @param {Timed<Event>[]} events
  * @param {(event: Event) => void | Promise<void>} send
- * @param {Delivery & {signal: AbortSignal}} options
+ * @param {Delivery & {start: number, signal: AbortSignal}} options
  */
-export async function deliver(events, send, {breakOff, slowSec = 0, signal}) {
-  const start = performance.now();
+export async function deliver(events, send, {breakOff, slowSec = 0, start, signal}) {
   for (const [index, {atSec, event}] of events.entries()) {
     const waitMs = start + (atSec + (slowSec * index) / (events.length - 1)) * 1000 - performance.now();
     if (waitMs > 0) {

@@ -146,10 +146,11 @@ export class RealtimeSession {
     try {
       await runCall(backend, {kind: 'speech', body: request, text, voice}, signal, async call => {
         await backend.admit?.(call);
+        const start = performance.now();
         const reply = await backend.speak({text, voice, instructions}, call);
         const events = speechEvents(response, reply, {latency: backend.latency, prompt: instructions + text});
         this.#hasSpoken = true;
-        await deliver(events, event => this.#send(event), {...reply, signal});
+        await deliver(events, event => this.#send(event), {...reply, start, signal});
       });
     } catch (error) {
       if (!signal.aborted && (error instanceof Dropped || toServiceError(error).closeCode)) {

@@ -58,6 +58,7 @@ export async function createResponse({req, res, backend, files, closed, run}) {
     }
     await backend.admit?.(call);
 
+    const start = performance.now();
     const reply = backend.write(request, call);
     if (reply.htmlPage) {
       res.writeHead(200, {'content-type': 'text/html; charset=utf-8'}).write(reply.text);
@@ -65,7 +66,7 @@ export async function createResponse({req, res, backend, files, closed, run}) {
     }
     res.writeHead(200, {'content-type': 'text/event-stream; charset=utf-8'});
     const events = textEvents(request, reply, backend.latency);
-    await deliver(events, event => sendFrame(res, event), {...reply, signal: closed});
+    await deliver(events, event => sendFrame(res, event), {...reply, start, signal: closed});
   });
   res.end();
 }
