@@ -103,6 +103,19 @@ describe(
       });
     }
 
+    test('cut-off JSON', async t => {
+      const studio = await openStudio(t);
+      studio.service.fail('text', 'cut-off-json', ALWAYS);
+      const failed = await studio.make();
+
+      assert.equal(failed.step, 'script');
+      assert.match(failed.failure.code, /bad-response|script-unusable/);
+      assert.ok(studio.count('text') <= 32, `${studio.count('text')} calls`);
+
+      studio.service.clearFaults();
+      await studio.assertWhole(await studio.retry(failed.id));
+    });
+
     test('400 words for a Long episode', async t => {
       const studio = await openStudio(t);
       studio.service.fail('text', 'too-short', ALWAYS);

@@ -16,18 +16,14 @@ export const CLOSE_SEC = {short: 30, medium: 35, long: 45};
 const CHAPTER_SEC = 115;
 const SHORTEST_CHAPTER_SEC = 60;
 
-/** @typedef {{count: number, targetSec: number, pages: SourcePage[]}} Order Chapters to be planned. */
 /** @typedef {(chapter: PlannedChapter) => void} OnChapter */
 
 /** @param {number} seconds */
-function divide(seconds) {
-  const count = Math.max(1, Math.round(seconds / CHAPTER_SEC));
-  return {count, targetSec: Math.max(seconds / count, SHORTEST_CHAPTER_SEC)};
-}
+const chaptersIn = seconds => Math.max(1, Math.round(seconds / CHAPTER_SEC));
 
 /** @param {Episode} episode */
-export const firstDivision = episode =>
-  divide(targetSeconds(episode) - OPENING_SEC - CLOSE_SEC[episode.lengthPreset]);
+export const usualChapterCount = episode =>
+  chaptersIn(targetSeconds(episode) - OPENING_SEC - CLOSE_SEC[episode.lengthPreset]);
 
 /** @param {Desk} desk */
 const lastQuarter = ({pages}) => pages.slice(Math.floor(pages.length * 0.75));
@@ -54,6 +50,9 @@ export function projectedSeconds({draft}) {
   );
 }
 
+/** @param {Desk} desk */
+const unfilledSeconds = desk => targetSeconds(desk.draft.episode) - projectedSeconds(desk);
+
 /**
  * The first call: the opening, then the chapters, each handed on the moment that it is named.
  * @param {Desk} desk
@@ -61,20 +60,18 @@ export function projectedSeconds({draft}) {
  */
 export async function writePlan(desk, onChapter) {
   const {draft, pages, ask} = desk;
-  const order = {...firstDivision(draft.episode), pages};
-  const saveOpening = saveTurns(draft, 0);
-  const saveChapter = saveChapters(desk, order, onChapter);
+  const chapterCount = usualChapterCount(draft.episode);
+  let save = saveTurns(draft, 0);
   await ask({
     // Once it has lines, the plan is not asked for again: other calls supply what it lacks.
     request: correction =>
-      draft.lines.length > 0
-        ? null
-        : planRequest(draft.episode, {chapterCount: order.count, pages, correction}),
+      draft.lines.length > 0 ? null : planRequest(draft.episode, {chapterCount, pages, correction}),
     handler: () => async field => {
       if (field.key === 'opening' && draft.lines.length > 0) {
-        return draft.completeChapter(0);
+        await draft.completeChapter(0);
+        save = saveChapters(desk, chapterCount, pages, onChapter);
       }
-      return draft.chapters[0].complete ? saveChapter(field) : saveOpening(field);
+      return save(field);
     },
     saved: () => draft.lines.length,
   });
@@ -87,16 +84,16 @@ export async function writePlan(desk, onChapter) {
  */
 export async function extendPlan(desk, onChapter) {
   const {draft, ask} = desk;
-  const {count, targetSec} = divide(targetSeconds(draft.episode) - projectedSeconds(desk));
-  const order = {count, targetSec, pages: pagesToPlanFrom(desk, count)};
+  const count = chaptersIn(unfilledSeconds(desk));
+  const offered = pagesToPlanFrom(desk, count);
   const planned = draft.chapters.length;
-  const saveChapter = saveChapters(desk, order, onChapter);
+  const saveChapter = saveChapters(desk, count, offered, onChapter);
   await ask({
     request: correction =>
       outlineRequest(draft.episode, {
         chapterCount: Math.max(1, count - (draft.chapters.length - planned)),
         existingChapters: draft.bodyChapters.map(({title, keyPoints, pages}) => ({title, keyPoints, pages})),
-        pages: order.pages,
+        pages: offered,
         correction,
       }),
     handler: () => saveChapter,
@@ -118,12 +115,15 @@ function pagesToPlanFrom(desk, chapterCount) {
 }
 
 /**
+ * Saves up to `count` chapters of an answer, which share the time that is unfilled.
  * @param {Desk} desk
- * @param {Order} order
+ * @param {number} count
+ * @param {SourcePage[]} offered
  * @param {OnChapter} onChapter
  * @returns {FieldHandler}
  */
-function saveChapters(desk, {count, targetSec, pages: offered}, onChapter) {
+function saveChapters(desk, count, offered, onChapter) {
+  const targetSec = Math.max(unfilledSeconds(desk) / count, SHORTEST_CHAPTER_SEC);
   const numbers = offered.map(({page}) => page);
   let saved = 0;
 

@@ -11,7 +11,7 @@ import * as schemas from './schemas.js';
  * is recorded before the one ahead of it has been played.
  */
 const MAX_WORDS = {
-  opening: {hook: 8, curiosity: 14, goal: 28, lead: 16},
+  opening: {hook: 7, curiosity: 14, goal: 28, lead: 16},
   standard: {A: 45, B: 25},
   easy: {A: 28, B: 16},
   close: {A: 24, B: 24},

@@ -4,7 +4,7 @@
 import {AppError} from '../core/errors.js';
 import {MAX_PDF_PAGES, MAX_SOURCE_CHARS, MIN_SOURCE_CHARS} from '../core/limits.js';
 import {scanPath} from '../library/paths.js';
-import {insertPages} from '../library/scriptTables.js';
+import {forgetPages, insertPages} from '../library/scriptTables.js';
 import {hasCode} from '../openai/errors.js';
 import {scanRequest} from './requests.js';
 
@@ -79,7 +79,7 @@ export async function readScan({client, library, files}, {id, pageRange}, signal
   }
   if (charsSaved() < MIN_SOURCE_CHARS) {
     // Forgotten, so that a retry reads them again.
-    await library.sql.batch([['DELETE FROM sourcePages WHERE episodeId = ?', [id]]]);
+    await library.sql.batch([forgetPages(id)]);
     throw new AppError('pdf-too-little-text');
   }
 }

@@ -35,7 +35,7 @@ const REFUSE_BELOW = 0.85;
  */
 export function writeScript({draft, client}, pages, signal) {
   const {episode} = draft;
-  const maxCalls = planner.firstDivision(episode).count * CALLS_PER_CHAPTER + SPARE_CALLS;
+  const maxCalls = planner.usualChapterCount(episode) * CALLS_PER_CHAPTER + SPARE_CALLS;
   const unnamed = {title: '', keyPoints: [], pages: []};
 
   return TaskGroup.scope(signal, async group => {

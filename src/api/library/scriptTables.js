@@ -37,3 +37,9 @@ export const insertSources = (episodeId, sources) =>
  * @returns {Statement}
  */
 export const forgetRecordings = episodeId => lineTable.update({episodeId}, {audioBytes: null});
+
+/**
+ * @param {string} episodeId
+ * @returns {Statement}
+ */
+export const forgetPages = episodeId => ['DELETE FROM sourcePages WHERE episodeId = ?', [episodeId]];

@@ -9,6 +9,7 @@ import {parseJson, send} from './http.js';
 import {respond, respondInFields} from './responses.js';
 import {withRetries} from './retries.js';
 import {SpeechSocket} from './speechSocket.js';
+import {startWatchdog} from './timing.js';
 
 // The service's shortest. It removes an upload whose DELETE a killed app never sent.
 const UPLOAD_LIFETIME_SEC = 3600;
@@ -38,13 +39,15 @@ export function createClient(connection) {
   const errands = {...connection, timing: {...timing, callMs: Math.min(timing.callMs, ERRAND_MS)}};
 
   /**
-   * A short call with its retries, which no cancellation reaches.
+   * A short call, on a signal of its own. Its retries share its time.
    * @param {'GET' | 'DELETE'} method
    * @param {string} url
    */
   function runErrand(method, url) {
-    const {signal} = new AbortController();
-    return withRetries(() => send(errands, {method, url}, signal), timing, signal);
+    const errand = new AbortController();
+    const {signal} = errand;
+    const watchdog = startWatchdog(errands.timing, error => errand.abort(error));
+    return withRetries(() => send(connection, {method, url}, signal), timing, signal).finally(watchdog.stop);
   }
 
   return {
