@@ -90,7 +90,11 @@ function OpenSheet({placement, tap}) {
       )}
       <ScrollView key={summary} tabIndex={0} contentContainerStyle={[styles.body, inset]}>
         {answer && match && <EntryDetails match={match} text={answer.tap.text} />}
-        {answer && !match && <Text color="softInk">{t.dictionary.noEntryAdvice}</Text>}
+        {answer && !match && (
+          <Text testID="no-entry" color="softInk">
+            {t.dictionary.noEntryAdvice}
+          </Text>
+        )}
         {!answer && !failure && (
           <ActivityIndicator aria-label={t.dictionary.lookingUp} color={colors.softInk} />
         )}

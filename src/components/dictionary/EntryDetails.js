@@ -1,8 +1,10 @@
 /** @import {Match} from '../../api/core/words.js' */
+import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import {View} from 'react-native';
 import {glossLanguage, joinGlosses} from '../../api/core/words.js';
 import {useStrings} from '../strings/index.js';
 import {makeStyles, radius, space} from '../theme.js';
+import {Icon} from '../ui/Icon.js';
 import {Text} from '../ui/Text.js';
 
 /**
@@ -22,8 +24,9 @@ export function EntryDetails({match: {entry, inflections, start, end}, text}) {
     <>
       {inflections.length > 0 && (
         <View testID="inflection" style={styles.inflection}>
+          <Icon glyph={CornerDownRight} color="softInk" size={16} />
           <Text variant="label" language={language} style={styles.words}>
-            {`${headword} → ${text.slice(start, end)}`}
+            {text.slice(start, end)}
           </Text>
           <Text variant="caption" color="softInk" style={styles.words}>
             {inflections.map(step => t.inflections[step]).join(' + ')}
@@ -69,8 +72,8 @@ const useStyles = makeStyles(colors => ({
     maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: space.md,
+    alignItems: 'center',
+    columnGap: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.sm,

@@ -3,19 +3,22 @@ import {StyleSheet, View} from 'react-native';
 import {space} from '../theme.js';
 import {Text} from '../ui/Text.js';
 
-/** Longer headwords would fill the sheet at the largest size. */
-const MAX_LARGE_LENGTH = {en: 14, ja: 7};
+/** The most characters that fit beside the sheet's buttons at its largest size. */
+const MAX_SHORT_LENGTH = {en: 13, ja: 6};
 
 /** @param {{entry: Entry, large: boolean}} props */
 export function Headword({entry: {language, headword, readings}, large}) {
   const [reading = headword] = readings;
-  const fitsLarge = large && headword.length <= MAX_LARGE_LENGTH[language];
+  const [shortSize, longSize] = /** @type {const} */ ([
+    large ? 'display' : 'title',
+    large ? 'title' : 'heading',
+  ]);
   return (
     <View style={styles.row}>
       <Text
         testID="headword"
         headingLevel={2}
-        variant={fitsLarge ? 'display' : 'title'}
+        variant={headword.length <= MAX_SHORT_LENGTH[language] ? shortSize : longSize}
         language={language}
         selectable
         style={styles.word}

@@ -65,7 +65,7 @@ export function MatchChoices({matches, chosen, onChoose, stacked, style}) {
 
 const useStyles = makeStyles(colors => ({
   footer: {borderTopWidth: 1, borderColor: colors.rule},
-  options: {gap: space.sm, paddingVertical: space.sm},
+  options: {gap: space.xs, paddingVertical: space.sm},
   option: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',

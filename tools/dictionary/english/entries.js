@@ -17,6 +17,8 @@ import {WordNet} from './wordnet.js';
 const DERIVED_VERB_DISTANCE = 10;
 /** For a Japanese sense whose glosses are synonyms in the English word's most frequent sense. */
 const MAIN_SENSE_BONUS = 10;
+/** Of a word's main use. A rarer one is shown only if FreeDict lists it. */
+const MIN_SHARE = 0.01;
 
 /**
  * @param {EdictEntry[]} edict
@@ -100,10 +102,12 @@ function fittingParts({partsOfSpeech}, {key, uses}, wordNet) {
   if (uses.has('properNoun') && partsOfSpeech.includes('noun') && !uses.has('noun')) {
     return ['properNoun'];
   }
-  const isUnknown = uses.size === 0 && !wordNet.byKey.has(key);
-  return isUnknown
-    ? partsOfSpeech.slice(0, 1)
-    : partsOfSpeech.filter(part => uses.has(part) || wordNet.frequency(key, part) > 0);
+  if (uses.size === 0 && !wordNet.byKey.has(key)) {
+    return partsOfSpeech.slice(0, 1);
+  }
+  const fitting = partsOfSpeech.filter(part => uses.has(part) || wordNet.frequency(key, part) > 0);
+  // 軽快 is tagged as a noun too, but its "light" is never the noun.
+  return fitting[0] === 'adjective' ? ['adjective'] : fitting;
 }
 
 /**
@@ -143,7 +147,8 @@ function finish({headword, key, capitalized, isTerm, isGrammarWord, uses: drafte
       frequency: frequency || wordNet.frequency(key, partOfSpeech === 'properNoun' ? 'noun' : partOfSpeech),
       listed,
     }))
-    .sort((a, b) => b.frequency - a.frequency);
+    .sort((a, b) => b.frequency - a.frequency)
+    .filter(({frequency, listed}, _, [main]) => listed || frequency >= main.frequency * MIN_SHARE);
   const wordCount = key.split(' ').length;
   const isWord = wordCount === 1 || (isTerm && wordCount === 2);
   const isKept = key !== '' && uses.some(({frequency, listed}) => isWord || frequency > 0 || listed);

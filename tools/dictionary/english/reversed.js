@@ -7,7 +7,7 @@ import {isUnusual} from '../japanese/edict.js';
 /**
  * @typedef {object} Reversal
  * @property {string} english
- * @property {PartOfSpeech[]} partsOfSpeech Those that the Japanese word's grammar allows.
+ * @property {PartOfSpeech[]} partsOfSpeech Those that the Japanese word's grammar allows, its main one first.
  * @property {string[]} siblings All the glosses of its sense.
  * @property {number} distance How far this is from the Japanese word's main meaning.
  * @property {boolean} namesAnAct The Japanese noun makes a verb with する.
@@ -64,8 +64,8 @@ function readGloss(gloss, grammar) {
   const english = gloss.replace(/\s*\([^)]*\)/g, '').trim();
   const looseness = english === gloss ? 0 : 3;
   if (!english.startsWith('to ') || !grammar.some(tag => tag.startsWith('v'))) {
-    const allowed = PARTS_OF_SPEECH.filter(([tags]) => grammar.some(tag => tags.test(tag)));
-    return {english, partsOfSpeech: allowed.map(([, part]) => part), looseness};
+    const allowed = grammar.flatMap(tag => PARTS_OF_SPEECH.filter(([tags]) => tags.test(tag)));
+    return {english, partsOfSpeech: [...new Set(allowed.map(([, part]) => part))], looseness};
   }
   return english.startsWith('to be ')
     ? {english: english.slice('to be '.length), partsOfSpeech: ['adjective'], looseness: looseness + 25}

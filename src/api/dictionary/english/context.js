@@ -37,7 +37,7 @@ const AFTER = [
     oneOf(`${DETERMINERS} me him us them it`),
     {base: -15, thirdPerson: -15, past: -15, participle: -10, ing: -20, other: -15},
   ],
-  [oneOf('of is are was were has have do does can will'), {noun: -15, conjunction: 20}],
+  [oneOf('of is are was were has have do does can will'), {noun: -15, conjunction: 35}],
 ];
 
 /** Adverbs that stand between a verb and the word that announces it: "can also change". */

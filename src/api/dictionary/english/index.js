@@ -43,7 +43,10 @@ export async function lookUpEnglish(store, folded, tap) {
           capitalCost(form, tokens[phrase.first], folded),
       })),
   );
-  const ranked = bestPerEntry(candidates);
+  const mayBeName = forms.every(({capitalized}) => capitalized) || hasCapital(folded, tokens[tapped]);
+  const ranked = bestPerEntry(
+    candidates.filter(({form, phrase}) => mayBeName || !form.capitalized || phrase.shape !== 'word'),
+  );
   const entries = await store.entries(ranked.map(({form}) => form.entryId));
   return {
     word: tokens[tapped],
@@ -70,6 +73,15 @@ function shapeCost({shape, first, last}, tokens) {
 }
 
 /**
+ * @param {FoldedText} folded
+ * @param {Token} token
+ */
+function hasCapital(folded, token) {
+  const {start, end} = folded.originOf(token);
+  return /\p{Lu}/u.test(folded.original.slice(start, end));
+}
+
+/**
  * Tells "March" from "march".
  * @param {EnglishForm} form
  * @param {Token} token
@@ -79,9 +91,7 @@ function capitalCost({capitalized}, token, folded) {
   if (!capitalized) {
     return 0;
   }
-  const {start, end} = folded.originOf(token);
-  const written = folded.original.slice(start, end);
-  if (written === written.toLowerCase()) {
+  if (!hasCapital(folded, token)) {
     return 80;
   }
   return token.startsSentence ? 15 : -35;

@@ -1,0 +1,109 @@
+import assert from 'node:assert/strict';
+import {readFile} from 'node:fs/promises';
+import test from 'node:test';
+import {aLesson} from '../support/lessons.js';
+import {untilCurrent} from '../support/player.js';
+import {aSavedWord} from '../support/savedWords.js';
+import {seedLibrary} from '../support/seed/index.js';
+import {goBack, press, seeText, shown, tapText} from '../support/steps.js';
+import {siteForSuite} from '../support/suite.js';
+
+const site = await siteForSuite();
+
+async function openWithWords(t, words, settings) {
+  const page = await site.open(t, settings);
+  const lesson = aLesson({language: 'ja', lineCount: 8, lineSec: 2});
+  const savedWords = words.map(word => aSavedWord({episodeId: lesson.episode.id, ...word}));
+  await seedLibrary(site, page, [{...lesson, savedWords}]);
+  await page.getByTestId('saved-words').click();
+  return page;
+}
+
+const rowOf = (page, headword) =>
+  page.getByTestId('saved-word').filter({has: page.getByLabel(`Delete ${headword}`)});
+
+test('a word saved twice is listed once, with its own sentence, and leads back to its line', async t => {
+  const page = await openWithWords(t, [{}]);
+  await shown(page, 'open-saved-word').click();
+  await tapText(page, 2, /吸収/);
+  await page.getByTestId('save-word').dblclick();
+  await seeText(page, 'Saved');
+  await page.getByTestId('save-word').click();
+  await goBack(page);
+
+  await seeText(page, '2 words');
+  const row = await rowOf(page, '吸収').innerText();
+  assert.match(
+    row,
+    /^吸収\s+きゅうしゅう\s+absorption.*\s+赤と青の光を吸収して、.*反射します。\s+Photosynthesis/,
+  );
+  await rowOf(page, '吸収').getByTestId('open-saved-word').click();
+  await untilCurrent(page, 2);
+});
+
+test('a sentence that has moved is followed, and one that has gone is reported', async t => {
+  const moved = {
+    headword: '酸素',
+    sentence: 'それなら、酸素はどこから出てくるのでしょう。',
+    wordStart: 5,
+    wordEnd: 7,
+  };
+  const page = await openWithWords(t, [moved, {sentence: '前の台本では、栄養の話でした。'}]);
+  await rowOf(page, '栄養').getByTestId('open-saved-word').click();
+  await seeText(page, 'This sentence is no longer in the episode');
+  await rowOf(page, '酸素').getByTestId('open-saved-word').click();
+  await untilCurrent(page, 5);
+});
+
+test('a long swipe or the button deletes for good; a short swipe does nothing', async t => {
+  const page = await openWithWords(t, [{headword: '一'}, {headword: '二'}, {headword: '三'}]);
+  async function swipe(headword, distance) {
+    await rowOf(page, headword).hover();
+    const {x, y, width, height} = await rowOf(page, headword).boundingBox();
+    await page.mouse.down();
+    await page.mouse.move(x + width / 2 - distance, y + height / 2, {steps: 12});
+    await page.mouse.up();
+  }
+
+  await swipe('三', 60);
+  await swipe('二', 300);
+  await seeText(page, '2 words');
+  await press(page, 'Delete 一');
+  await seeText(page, '1 word');
+  await page.goto(site.url);
+  await page.getByTestId('saved-words').click();
+  await seeText(page, '1 word');
+  await press(page, 'Delete 三');
+  await seeText(page, 'No saved words yet');
+  assert.equal(await page.getByTestId('export-words').count(), 0);
+});
+
+test('the list and the export follow a renamed episode, and the words go with a deleted one', async t => {
+  const page = await openWithWords(t, [{}]);
+  await seeText(page, '1 word');
+  await goBack(page);
+  await page.getByTestId('episode-menu').click();
+  await press(page, 'Rename');
+  await page.getByRole('textbox', {name: 'Title'}).fill('<b>Leaves</b>');
+  await press(page, 'Save');
+  await page.getByTestId('saved-words').click();
+  await rowOf(page, '栄養').getByText('<b>Leaves</b>').waitFor();
+
+  const downloading = page.waitForEvent('download');
+  await page.getByTestId('export-words').click();
+  const download = await downloading;
+  assert.equal(download.suggestedFilename(), 'saved-words.txt');
+  assert.match(
+    await readFile(await download.path(), 'utf8'),
+    /^#separator:Tab\n[^]*<h1>栄養<.*&#60;b&#62;Leaves/,
+  );
+
+  await goBack(page);
+  await page.getByTestId('episode-menu').click();
+  await press(page, 'Delete');
+  await page.getByText(/1 saved word/).waitFor();
+  await press(page, 'Delete');
+  await seeText(page, 'No episodes yet');
+  await page.getByTestId('saved-words').click();
+  await seeText(page, 'No saved words yet');
+});

@@ -1,0 +1,102 @@
+import assert from 'node:assert/strict';
+import test from 'node:test';
+import {lookUp, lookUpEach} from '../../support/dictionary.js';
+
+/** Each kind lists a sentence with the word in brackets, then the headword, reading and steps that it must give. */
+const KINDS = {
+  'nouns, wherever in them the finger lands': [
+    ['植物は[光合成]で養分を作ります。', '光合成', 'こうごうせい'],
+    ['空気中の[二酸化炭素]を取り込む。', '二酸化炭素', 'にさんかたんそ'],
+    ['[粘り気]が強いマグマ', '粘り気', 'ねばりけ'],
+  ],
+  'every godan row': [
+    ['本を[買った]。', '買う', 'かう', 'past'],
+    ['字を[書いて]ください。', '書く', 'かく', 'teForm'],
+    ['海で[泳いだ]。', '泳ぐ', 'およぐ', 'past'],
+    ['友だちと[話します]。', '話す', 'はなす', 'polite'],
+    ['もう[待たない]。', '待つ', 'まつ', 'negative'],
+    ['魚が[死んだら]困る。', '死ぬ', 'しぬ', 'conditional'],
+    ['一緒に[学びましょう]。', '学ぶ', 'まなぶ', 'polite volitional'],
+    ['漢字が[読める]。', '読む', 'よむ', 'potential'],
+    ['早く[帰ろう]。', '帰る', 'かえる', 'volitional'],
+    ['学校に[行った]。', '行く', 'いく', 'past'],
+  ],
+  'chains of endings': [
+    [
+      '野菜を[食べさせられませんでした]。',
+      '食べる',
+      'たべる',
+      'causative passiveOrPotential polite negative past',
+    ],
+    ['広く[使われています]。', '使う', 'つかう', 'passive progressive polite'],
+    ['全部[忘れちゃった]。', '忘れる', 'わすれる', 'completion past'],
+    ['水を[飲みたくなかった]。', '飲む', 'のむ', 'desire negative past'],
+  ],
+  'irregular verbs and adjectives': [
+    ['宿題を[しなかった]。', 'する', 'する', 'negative past'],
+    ['先生が[来ました]。', '来る', 'くる', 'polite past'],
+    ['試験は[難しかった]。', '難しい', 'むずかしい', 'past'],
+    ['あまり[寒くありません]。', '寒い', 'さむい', 'polite negative'],
+  ],
+  'words written in kana': [
+    ['答えが[わかりました]。', 'わかる', 'わかる', 'polite past'],
+    ['わたしは[がっこう]へ行きます。', '学校', 'がっこう'],
+    ['地表に出た[もの]を溶岩と呼ぶ。', '物', 'もの'],
+  ],
+  'grammar words of several kana': [
+    ['火山[について]学ぶ。', 'について', 'について'],
+    ['酸素[として]出る。', 'として', 'として'],
+    ['大切なこと[です]ね。', 'です', 'です'],
+  ],
+  'one spelling with several readings': [
+    ['実験を[行った]。', '行う', 'おこなう', 'past'],
+    ['[外]へ出る。', '外', 'そと'],
+    ['供給の[方]が多い。', '方', 'ほう'],
+    ['[今日]は火山の話です。', '今日', 'きょう'],
+  ],
+  'widths, combining marks and characters beyond the BMP': [
+    ['この[ﾃﾞｰﾀ]を見て。', 'データ', 'データ'],
+    ['この[テ\u3099ータ]を見て。', 'データ', 'データ'],
+    ['[ＤＮＡ]を調べる。', 'DNA', 'ディーエヌエー'],
+    ['[⽔]を飲む。', '水', 'みず'],
+    ['[葛\u{e0100}藤]がある。', '葛藤', 'かっとう'],
+    ['𠮷田さんは😀[図書館]にいます。', '図書館', 'としょかん'],
+  ],
+};
+
+for (const [kind, cases] of Object.entries(KINDS)) {
+  test(kind, async () => {
+    for (const [marked, headword, reading, steps = ''] of cases) {
+      for (const {entry, inflections, text} of await lookUpEach('ja', marked)) {
+        assert.deepEqual(
+          [entry.headword, entry.readings[0], inflections.join(' ')],
+          [headword, reading, steps],
+          marked,
+        );
+        assert.equal(text, marked.match(/\[(.*)\]/)[1]);
+      }
+    }
+  });
+}
+
+test('an entry has its parts of speech and glosses, with no EDICT tags left in them', async () => {
+  const [{entry}] = await lookUp('ja', '[走る]');
+  assert.deepEqual(entry.senses[0], {partsOfSpeech: ['godanVerb', 'intransitive'], glosses: ['to run']});
+});
+
+test('the parts of a compound are offered after it', async () => {
+  const headwords = (await lookUp('ja', '植物の光[合]成')).map(({entry}) => entry.headword);
+  assert.deepEqual(headwords.slice(0, 2), ['光合成', '合成']);
+  assert.ok(headwords.length <= 4);
+});
+
+test('a name, a number or a mark has no entry, rather than a wrong one', async () => {
+  for (const marked of ['ホテル・コル[テ]シアに泊まる。', '1[6]03年', 'はい[。]', 'xyz[z]yという語']) {
+    assert.deepEqual(await lookUp('ja', marked), [], marked);
+  }
+});
+
+test('a term quoted in English is looked up in English', async () => {
+  const [{entry}] = await lookUp('ja', '光合成は英語でphoto[s]ynthesisと言います。');
+  assert.deepEqual([entry.language, entry.headword], ['en', 'photosynthesis']);
+});
