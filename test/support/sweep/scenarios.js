@@ -1,0 +1,46 @@
+import {readFileSync} from 'node:fs';
+import {SAMPLES} from '../steps.js';
+import {eventually} from '../studio.js';
+
+/** A scan with research takes every kind of write that a job has. */
+export const startScan = studio =>
+  studio.start(
+    {webResearch: true, pageRange: {first: 1, last: 4}},
+    {
+      fileName: 'scan.pdf',
+      pageCount: 4,
+      // In two pieces, so that the copy can be cut short.
+      copyScanTo: path => studio.platform.files.write(path, [readFileSync(SAMPLES.en, 'base64'), btoa('\n')]),
+    },
+  );
+
+export const removalsEnd = ({library}) =>
+  eventually(async () => (await library.sql.query('SELECT 1 FROM pendingRemovals')).length === 0);
+
+/** What the app is doing when a sweep strikes. Each calls `arm` where the writes that count begin. */
+export const SCENARIOS = {
+  /** Opening the studio is all there is to it, so its sweeps arm themselves before that. */
+  migrate() {},
+
+  async generate(studio, arm) {
+    arm();
+    const {status} = await studio.settled(await startScan(studio));
+    await eventually(() => status !== 'ready' || studio.episodeFiles().length === 1);
+  },
+
+  /** The job's own last writes, which race with the cancel, are left to the `generate` sweeps. */
+  async cancel(studio, arm) {
+    const id = await startScan(studio);
+    await eventually(async () => (await studio.script(id)).segments.some(({audioBytes}) => audioBytes));
+    await studio.generation.stop(id);
+    arm();
+    await studio.generation.cancel(id);
+  },
+
+  async delete(studio, arm) {
+    const {id} = await studio.settled(await startScan(studio));
+    await removalsEnd(studio);
+    arm();
+    await studio.library.episodes.remove(id);
+  },
+};
