@@ -20,4 +20,9 @@ const asSystem = platform => ({
   cacheDirectory: '<rootDir>/.cache/jest',
 });
 
-module.exports = {projects: [asSystem('ios'), asSystem('android')], testTimeout: 120_000, maxWorkers: 2};
+module.exports = {
+  projects: [asSystem('ios'), asSystem('android')],
+  globalSetup: '<rootDir>/test/native/buildAssets.cjs',
+  testTimeout: 120_000,
+  maxWorkers: 2,
+};

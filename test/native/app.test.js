@@ -88,7 +88,8 @@ test('shows a pause that a call or unplugged headphones caused', async () => {
 });
 
 test('looks up a tapped word, pausing, and saves it', async () => {
-  await tapText(/火山/);
+  // Standing alone, and far enough in to be on a wrapped row.
+  await tapText(/(?<=.{5}\P{Script=Han})火山(?=\p{Script=Hiragana})/u);
 
   expect(await see('headword')).toHaveTextContent('火山');
   expect(screen.getByTestId('reading')).toHaveTextContent('かざん');

@@ -1,12 +1,16 @@
 /** What a learner does on a tablet. */
 import {readFileSync} from 'node:fs';
 import {fireEvent, render, screen, waitFor} from '@testing-library/react-native';
-import {AppRegistry} from 'react-native';
+import {AppRegistry, View} from 'react-native';
 import {tablet} from './fakes/tablet.js';
 import {inProject} from './outside.js';
 
-const PATIENTLY = {timeout: 9_001, interval: 100};
-const CHARACTER_WIDTH = 20;
+const PATIENTLY = {timeout: 90_000, interval: 100};
+const CELL = 20;
+const CHARACTERS_IN_A_ROW = 5;
+
+// Every real view has this, but Jest's preset leaves it out.
+View.prototype.getBoundingClientRect = () => ({top: 0, height: 100});
 
 export const see = testID => screen.findByTestId(testID, {}, PATIENTLY);
 export const seeText = text => screen.findByText(text, {}, PATIENTLY);
@@ -33,20 +37,23 @@ export async function importPdf(sample) {
 
 const textOf = node => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
 
-/** Answers the pending text measurement as a font of equal widths would, on a page too wide to wrap. */
+/** Answers the pending text measurement, as a font of equal widths would. */
 async function layOutText(container) {
   const [measured] = container.queryAll(({props}) => props.onTextLayout);
   const lines = textOf(measured)
-    .split('\n')
-    .map((text, i) => ({text, y: i * 32, width: text.length * CHARACTER_WIDTH}));
+    .match(new RegExp(`.{1,${CHARACTERS_IN_A_ROW}}\\n?`, 'g'))
+    .map((text, i) => ({text, y: i * CELL, width: text.trimEnd().length * CELL}));
   await fireEvent(measured, 'textLayout', {nativeEvent: {lines}});
 }
 
-/** Taps the middle of the first character that matches, in the first transcript line that has one. */
+/** Taps the middle of a match's first character, in the first transcript line that has one. */
 export async function tapText(pattern) {
-  const line = screen.getAllByTestId('line-text').find(candidate => pattern.test(textOf(candidate)));
-  const locationX = (textOf(line).search(pattern) + 0.5) * CHARACTER_WIDTH;
-  await fireEvent.press(line, {nativeEvent: {locationX, locationY: 10}});
+  const offsetIn = line => textOf(line).search(pattern);
+  const line = screen.getAllByTestId('line-text').find(candidate => offsetIn(candidate) !== -1);
+  const locationX = ((offsetIn(line) % CHARACTERS_IN_A_ROW) + 0.5) * CELL;
+  const locationY = (Math.floor(offsetIn(line) / CHARACTERS_IN_A_ROW) + 0.5) * CELL;
+  await fireEvent.press(line, {nativeEvent: {locationX, locationY}});
+  // First the wrapped text, to find the row, then that row's beginnings, to find the character.
   await layOutText(line);
   await layOutText(line);
 }

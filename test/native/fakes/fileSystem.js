@@ -36,7 +36,7 @@ function store(file, base64, flag) {
       ? nativeError('RNFS:0', 'The operation couldn’t be completed. (RNFS error 0.)')
       : nativeError('RNFS', 'write failed: ENOSPC (No space left on device)');
   }
-  if (/=[^=]/.test(base64)) {
+  if (/[=][^=]/.test(base64)) {
     throw nativeError('RNFS', 'bad base-64');
   }
   fs.writeFileSync(file, Buffer.from(base64, 'base64'), {flag});

@@ -35,7 +35,7 @@ Object.assign(
 );
 
 // The tablet's own XMLHttpRequest, WebSocket, FormData, AbortController and URL replace Node's.
-require('react-native/Libraries/Core/setUpXHR');
+jest.requireActual('react-native/Libraries/Core/setUpXHR');
 require('expo');
 // They load when first read. Left unread, Jest would read them after it has thrown the fakes away.
 Object.values(globalThis);

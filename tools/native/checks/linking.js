@@ -25,21 +25,8 @@ describe('code generation', () => {
     mkdirSync(path.join(generated, 'autolinking'), {recursive: true});
     writeFileSync(path.join(generated, 'autolinking/autolinking.json'), linked.ios.config);
 
-    await run(
-      [
-        'node',
-        `${REACT_NATIVE_SCRIPTS}/generate-codegen-artifacts.js`,
-        '-p',
-        ROOT,
-        '-o',
-        output,
-        '-t',
-        'ios',
-      ],
-      {
-        cwd: 'ios',
-      },
-    );
+    const script = `${REACT_NATIVE_SCRIPTS}/generate-codegen-artifacts.js`;
+    await run(['node', script, '-p', ROOT, '-o', output, '-t', 'ios'], {cwd: 'ios'});
 
     const libraries = withSpecs(linked.ios.reactNativeLibraries);
     assert.ok(libraries.length > 0);

@@ -11,7 +11,7 @@ const HOLLOW_GLOBALS = ['alert', 'document', 'navigator', 'window', '__dirname']
 /** Globals that tablets have and the preset does not list. Any other is caught by `no-undef`. */
 const EXTRA_GLOBALS = ['AbortSignal', 'TextDecoder', 'TextEncoder', 'atob', 'btoa', 'performance'];
 
-const MISSING_STATICS = {
+export const MISSING_STATICS = {
   Array: ['fromAsync'],
   Intl: [
     'DisplayNames',
@@ -30,7 +30,7 @@ const MISSING_STATICS = {
   globalThis: ['crypto', 'document', 'localStorage', 'WebAssembly'],
 };
 
-const MISSING_METHODS = ['toSorted', 'toBase64', 'toHex', 'isWellFormed', 'toWellFormed'];
+export const MISSING_METHODS = ['toSorted', 'toBase64', 'toHex', 'isWellFormed', 'toWellFormed'];
 
 const MAKES_ITERATOR = `[callee.object.callee.property.name=/^(keys|values|entries|matchAll)$/]`;
 const HELPS_ITERATOR = `[callee.property.name=/^(map|filter|find|some|every|forEach|reduce|flatMap|take|drop|toArray)$/]`;

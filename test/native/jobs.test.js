@@ -1,0 +1,121 @@
+/** Generation and playback over the tablet twins, where a tablet's sockets and audio differ from a browser's. */
+import {globSync, readFileSync} from 'node:fs';
+import {DEFAULT_SPEECH_MODEL} from '../../src/api/core/models.js';
+import {createApi} from '../../src/api/index.js';
+import {SpeechSocket} from '../../src/api/openai/speechSocket.js';
+import {TIMING} from '../../src/api/openai/timing.js';
+import {platform} from '../../src/api/platform/index.js';
+import {until} from '../contract/helpers.js';
+import {anEpisode} from '../support/episodes.js';
+import {setAppState, tablet} from './fakes/tablet.js';
+import {inProject, requireOutside} from './outside.js';
+
+const {title, language, lengthPreset, level, hosts, webResearch} = anEpisode();
+const OPTIONS = {title, language, lengthPreset, level, hosts, webResearch, pageRange: {first: 1, last: 1}};
+const text = readFileSync(inProject('samples/photosynthesis.html'), 'utf8').replace(/<[^>]*>/g, '');
+const SOURCE = {fileName: 'Photosynthesis.pdf', pageCount: 1, pages: [{page: 1, text}]};
+
+let standIn;
+let api;
+const statusOf = async id => (await api.library.episodes.get(id)).status;
+const finished = id => until(async () => (await statusOf(id)) !== 'generating').then(() => statusOf(id));
+const audioFilesOf = id => globSync(`**/${id}/**/*.wav`, {cwd: tablet.folders.documents});
+
+beforeAll(async () => {
+  standIn = await requireOutside('./tools/stand-in/index.js').startStandIn();
+  api = createApi(platform, {serviceUrl: standIn.url, demoUrl: null});
+  await api.library.open();
+  await api.secrets.writeKey(standIn.key, true);
+});
+
+afterEach(async () => {
+  await api.deleteAllEpisodes();
+  await until(() => tablet.openSockets.size === 0);
+});
+afterAll(() => standIn.close());
+
+test('plays line after line while recording, then moves to the joined file', async () => {
+  const laterLines = standIn.hold('chapter', {times: Infinity});
+  const {id} = await api.generation.create(OPTIONS, SOURCE);
+  await until(async () => (await api.library.episodes.get(id)).linesRecorded >= 2);
+  await api.playback.open(id, {autoplay: true});
+  await until(() => tablet.player.playing && tablet.player.file.endsWith('0-0.wav'));
+  expect(tablet.awakeTags.size).toBe(1);
+
+  tablet.player.currentTime = tablet.player.duration;
+  await until(() => tablet.player.playing && tablet.player.file.endsWith('0-1.wav'));
+
+  laterLines.release();
+  expect(await finished(id)).toBe('ready');
+  api.playback.seek(60);
+  await until(() => tablet.player.playing && tablet.player.file.endsWith('episode.wav'));
+  expect(tablet.player.currentTime).toBeGreaterThanOrEqual(60);
+  await until(() => audioFilesOf(id).length === 1 && tablet.awakeTags.size === 0);
+});
+
+test('closes a socket that was still connecting, which Android does not do when asked', async () => {
+  const connection = {network: platform.network, baseUrl: standIn.url, key: standIn.key, timing: TIMING};
+  const socket = new SpeechSocket({...connection, speechModel: DEFAULT_SPEECH_MODEL}, {voice: 'marin'});
+  expect(tablet.openSockets.size).toBe(1);
+
+  socket.close();
+
+  await expect(socket.ready).rejects.toThrow();
+  await until(() => tablet.openSockets.size === 0);
+});
+
+test('leaves no socket and no audio after a cancel', async () => {
+  const line = standIn.hold('speech', {skip: 3, times: Infinity});
+  const {id} = await api.generation.create(OPTIONS, SOURCE);
+  await until(() => audioFilesOf(id).length > 0);
+
+  await api.generation.cancel(id);
+  line.release();
+
+  await until(() => tablet.openSockets.size === 0);
+  expect([await statusOf(id), audioFilesOf(id)]).toEqual(['cancelled', []]);
+});
+
+test('goes on by itself after the system has cut its connections in the background', async () => {
+  const line = standIn.hold('speech', {skip: 3});
+  const {id} = await api.generation.create(OPTIONS, SOURCE);
+  await line.reached;
+
+  setAppState('background');
+  tablet.online = false;
+  tablet.openSockets.forEach(socket => socket.terminate());
+  await until(() => tablet.openSockets.size === 0);
+  tablet.online = true;
+  setAppState('active');
+  line.release();
+
+  expect(await finished(id)).toBe('ready');
+});
+
+test('sends a scan from the picker to the service, and removes it there', async () => {
+  tablet.choice = {name: 'Scan.pdf', bytes: readFileSync(inProject('samples/photosynthesis.pdf'))};
+  const file = await (await platform.picker.pickPdf()).open();
+
+  const {id} = await api.generation.create(OPTIONS, {
+    fileName: 'Scan.pdf',
+    pageCount: 1,
+    copyScanTo: file.copyTo,
+  });
+
+  expect(await finished(id)).toBe('ready');
+  expect(standIn.callsOf('upload').map(({body}) => body.file.size)).toEqual([file.size]);
+  expect(standIn.files.size).toBe(0);
+});
+
+test('says that storage is full when the disk fills during recording', async () => {
+  const line = standIn.hold('speech', {skip: 3, times: Infinity});
+  const {id} = await api.generation.create(OPTIONS, SOURCE);
+  await line.reached;
+
+  tablet.diskFull = true;
+  line.release();
+  await finished(id);
+  tablet.diskFull = false;
+
+  expect((await api.library.episodes.get(id)).failure).toEqual({code: 'storage-full'});
+});
