@@ -6,7 +6,8 @@ import {useAppSelector} from '../hooks.js';
 import {useAppNavigation} from '../navigation/routes.js';
 import {useStrings} from '../strings/index.js';
 import {makeStyles, radius, space, useLayout} from '../theme.js';
-import {Cover, coverTint} from '../ui/Cover.js';
+import {Cover} from '../ui/Cover.js';
+import {coverDesign} from '../ui/coverDesign.js';
 import {IconButton} from '../ui/IconButton.js';
 import {Text} from '../ui/Text.js';
 import {Touchable} from '../ui/Touchable.js';
@@ -37,7 +38,7 @@ export const EpisodeCard = memo(
 
     return (
       <View testID="episode-card" style={styles.cell}>
-        <View style={[styles.tab, {backgroundColor: coverTint(episode.title).stroke}]}>
+        <View style={[styles.tab, {backgroundColor: coverDesign(episode.title).tint.stroke}]}>
           <Text variant="tag" color="onMarker">
             {t.common.languages[episode.language]}
           </Text>

@@ -15,8 +15,13 @@ import {linking} from './linking';
 
 const Stack = /** @type {ReturnType<typeof createStackNavigator<Routes>>} */ (createStackNavigator());
 
-// Without `flex`, a browser lets a long screen grow past the window instead of scrolling inside it.
-const SCREEN_OPTIONS = {headerShown: false, cardStyle: {flex: 1}};
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // Without it, a browser lets a long screen grow past the window instead of scrolling inside it.
+  cardStyle: {flex: 1},
+  // Any wider, and swiping back would beat the scrub bar in Split View.
+  gestureResponseDistance: 16,
+};
 
 export function Navigator() {
   const t = useStrings();

@@ -33,7 +33,7 @@ export function NewEpisodeScreen() {
       <FormScroll maxWidth={maxWidth}>
         <View style={[styles.columns, wide && styles.sideBySide]}>
           <View style={[styles.column, wide && styles.half]}>
-            <Section>
+            <Section fill={wide && !pdf}>
               <PdfPicker />
               {pdf?.unreadable && <ScanOffer failure={pdf.unreadable} form={form} />}
               {pdf && (!pdf.unreadable || form.values.sendScan) && (

@@ -90,6 +90,8 @@ function FileRow({testID, name, facts, children}) {
 
 const useStyles = makeStyles(colors => ({
   invitation: {
+    flexGrow: 1,
+    justifyContent: 'center',
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.lg,

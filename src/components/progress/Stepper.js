@@ -50,6 +50,7 @@ export function Stepper({episode, activeSteps}) {
           <View
             key={step}
             testID={`step-${step}`}
+            accessible
             role="listitem"
             style={[styles.step, state === 'active' && styles.current]}
           >

@@ -26,7 +26,7 @@ export const en = {
   credits: 'Credits',
   creditNotes: [
     'Japanese entries come from JMdict/EDICT, the property of the Electronic Dictionary Research and Development Group (edrdg.org), used under its licence, CC BY-SA 4.0.',
-    'English entries come from JMdict/EDICT and the FreeDict English–Japanese dictionary (freedict.org, CC BY-SA 3.0), with word forms and frequencies from WordNet, © Princeton University.',
+    'English entries come from JMdict/EDICT and the FreeDict English–Japanese dictionary (made by WikDict from Wiktionary; freedict.org, CC BY-SA 3.0), with word forms and frequencies from WordNet, © Princeton University.',
     'PDFs are read with Mozilla’s PDF.js (Apache 2.0). Icons are from Lucide (ISC).',
   ],
 };
@@ -59,7 +59,7 @@ export const ja = {
   credits: 'クレジット',
   creditNotes: [
     '日本語の見出し語は、Electronic Dictionary Research and Development Group（edrdg.org）のJMdict/EDICTを、そのライセンス（CC BY-SA 4.0）に従って使用しています。',
-    '英語の見出し語は、JMdict/EDICTとFreeDict英和辞書（freedict.org、CC BY-SA 3.0）に基づきます。語形と頻度はWordNet（© Princeton University）によります。',
+    '英語の見出し語は、JMdict/EDICTとFreeDict英和辞書（WikDictがWiktionaryから作成。freedict.org、CC BY-SA 3.0）に基づきます。語形と頻度はWordNet（© Princeton University）によります。',
     'PDFの読み取りにはMozillaのPDF.js（Apache 2.0）、アイコンにはLucide（ISC）を使用しています。',
   ],
 };

@@ -1,33 +1,17 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
-import {coverTints, radius, useColors, useScheme} from '../theme.js';
+import {radius, useColors, useScheme} from '../theme.js';
+import {coverDesign} from './coverDesign.js';
 import {Text} from './Text.js';
 
-/* eslint-disable no-bitwise -- hashing is done in 32-bit integers. */
-/**
- * Numbers from 0 to 1 that depend only on the text.
- * @param {string} text
- */
-function seededBy(text) {
-  let state = [...text].reduce((hash, char) => Math.imul(hash ^ char.charCodeAt(0), 16777619), 2166136261);
-  return () => (state = Math.imul(state ^ (state >>> 15), 2246822519) + 1) / 2 ** 32 + 0.5;
-}
-/* eslint-enable no-bitwise */
+// Drawn on a card 100 units high, and wider than any that is shown.
+const RULES = [20, 40, 60, 80].map(y => `M0 ${y}H900`).join('');
+const MARKER_STROKE = 'M82 30h158l-5 40H77z';
 
-/** @param {string} title */
-function designOf(title) {
-  const random = seededBy(title);
-  random();
-  const tint = coverTints[Math.floor(random() * coverTints.length) % coverTints.length];
-  const initial = (title.match(/\p{L}\p{M}*/u) ?? title.match(/\S/u))?.[0].toUpperCase() ?? '';
-  return {tint, initial, random};
-}
-
-/** @param {string} title */
-export const coverTint = title => designOf(title).tint;
-
-const RULES = [20, 40, 60, 80].map(y => `M0 ${y}H600`).join('');
+/** @param {number[]} bars */
+const waveform = bars =>
+  bars.map((height, i) => `M${93 + i * 6.5} ${48 - height * 13}v${4 + height * 26}`).join('');
 
 /**
  * An episode's picture, drawn from its title: a ruled index card with an initial and a highlighted waveform.
@@ -38,12 +22,7 @@ export const Cover = memo(
   function CoverArt({title, height, square = false}) {
     const colors = useColors();
     const scheme = useScheme();
-    const {tint, initial, random} = designOf(title);
-    const barCount = 13 + Math.floor(random() * 4);
-    const bars = Array.from({length: barCount}, (_, i) => {
-      const reach = 2 + random() * 13 * Math.sin(((i + 1) / (barCount + 1)) * Math.PI);
-      return `M${92 + i * 7} ${50 - reach}v${reach * 2}`;
-    });
+    const {tint, initial, bars} = coverDesign(title);
     const frame = square
       ? [styles.square, {width: height, backgroundColor: tint.stroke}]
       : {backgroundColor: tint[scheme]};
@@ -59,13 +38,13 @@ export const Cover = memo(
           <Svg
             width="100%"
             height="100%"
-            viewBox="0 0 600 100"
+            viewBox="0 0 900 100"
             preserveAspectRatio="xMinYMid slice"
             style={StyleSheet.absoluteFill}
           >
             <Path d={RULES} stroke={colors.ink} strokeOpacity={0.1} strokeWidth={0.7} />
-            <Path d={`M82 30h${barCount * 7 + 18}l-5 40H77z`} fill={tint.stroke} />
-            <Path d={bars.join('')} stroke={colors.onMarker} strokeWidth={3.2} strokeLinecap="round" />
+            <Path d={MARKER_STROKE} fill={tint.stroke} />
+            <Path d={waveform(bars)} stroke={colors.onMarker} strokeWidth={3} strokeLinecap="round" />
           </Svg>
         )}
         <Text

@@ -6,6 +6,7 @@ import {useStrings} from '../strings/index.js';
 import {makeStyles, radius, space} from '../theme.js';
 import {Icon} from './Icon.js';
 import {Text} from './Text.js';
+import {useAnnouncement} from './useAnnouncement.js';
 
 /**
  * @param {{tone?: 'info' | 'error', glyph?: import('./Icon.js').Glyph, title?: string, text?: string, children?: ReactNode, testID?: string}} props
@@ -13,6 +14,7 @@ import {Text} from './Text.js';
 export function Notice({tone = 'info', glyph, title, text, children, testID}) {
   const styles = useStyles();
   const isError = tone === 'error';
+  useAnnouncement(isError && title);
   return (
     <View testID={testID} role={isError ? 'alert' : 'status'} style={[styles.notice, styles[tone]]}>
       <Icon glyph={glyph ?? (isError ? CircleAlert : Info)} color={isError ? 'danger' : 'softInk'} />

@@ -7,6 +7,7 @@ export function ProgressBar({fraction, label}) {
   const percent = Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

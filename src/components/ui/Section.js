@@ -4,23 +4,24 @@ import {Text} from './Text.js';
 
 /**
  * A sheet of paper, with an optional heading above it.
- * @param {{title?: string, children: import('react').ReactNode}} props
+ * @param {{title?: string, fill?: boolean, children: import('react').ReactNode}} props
  */
-export function Section({title, children}) {
+export function Section({title, fill = false, children}) {
   const styles = useStyles();
   return (
-    <View style={styles.section}>
+    <View style={[styles.section, fill && styles.fill]}>
       {title !== undefined && (
         <Text headingLevel={2} variant="heading">
           {title}
         </Text>
       )}
-      <View style={styles.paper}>{children}</View>
+      <View style={[styles.paper, fill && styles.fill]}>{children}</View>
     </View>
   );
 }
 
 const useStyles = makeStyles(colors => ({
+  fill: {flexGrow: 1},
   section: {gap: space.sm},
   paper: {
     gap: space.lg,

@@ -1,0 +1,38 @@
+import assert from 'node:assert/strict';
+import path from 'node:path';
+import {test} from 'node:test';
+import {startServer} from '../../tools/server/server.js';
+import {buildSite} from '../../tools/site/build.js';
+import {startStandIn} from '../../tools/stand-in/index.js';
+import {openBrowser} from '../support/browser.js';
+import {hearDemo} from '../support/demo.js';
+import {makeEpisode, press, SAMPLES} from '../support/steps.js';
+import {tempFolder} from '../support/tempFolder.js';
+
+test('the local server speaks the learner’s own PDF without a key, and with one uses the service alone', async t => {
+  const standIn = await startStandIn();
+  const siteFolder = tempFolder(t);
+  await buildSite({outDir: siteFolder, demo: true, serviceUrl: standIn.url});
+  const server = await startServer({siteFolder, port: 0});
+  const page = await openBrowser(tempFolder(t));
+  try {
+    await page.goto(server.url);
+    assert.match((await hearDemo(page, SAMPLES.en)).join(), /chlorophyll|photosynthesis/i);
+    assert.match((await hearDemo(page, SAMPLES.ja)).join(), /マグマ|火山/);
+    assert.deepEqual(standIn.requests, []);
+
+    const demoCalls = [];
+    page.on('request', request => request.url().includes('/demo/') && demoCalls.push(request.url()));
+    page.on('websocket', socket => socket.url().includes('/demo/') && demoCalls.push(socket.url()));
+    await page.getByTestId('settings').click();
+    await press(page, 'Add a key');
+    await page.getByTestId('api-key').fill(standIn.key);
+    await press(page, 'Save key');
+    await press(page, 'Back');
+    await makeEpisode(page);
+    assert.deepEqual(demoCalls, []);
+  } finally {
+    await page.context().close();
+    await Promise.all([server.close(), standIn.close()]);
+  }
+});

@@ -1,0 +1,67 @@
+/** Installs the committed project outside the checkout, both ways, and makes an episode with each command. */
+import assert from 'node:assert/strict';
+import {execFileSync, spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {existsSync, writeFileSync} from 'node:fs';
+import path from 'node:path';
+import {test} from 'node:test';
+import {pathToFileURL} from 'node:url';
+import {inProject} from '../../tools/site/viteConfig.js';
+import {openBrowser} from '../support/browser.js';
+import {hearDemo} from '../support/demo.js';
+import {SAMPLES, tapText} from '../support/steps.js';
+import {tempFolder} from '../support/tempFolder.js';
+
+// The user's own Node and npm settings, not those that npm gave this script.
+const env = {
+  ...Object.fromEntries(
+    Object.entries(process.env).filter(
+      ([name]) => !/^(npm_(package|lifecycle|config_local_prefix)|NODE_TEST)/.test(name),
+    ),
+  ),
+  PATH: process.env.PATH.split(path.delimiter)
+    .filter(folder => !folder.includes('node_modules'))
+    .join(path.delimiter),
+  CI: 'true',
+  PORT: '0',
+};
+
+const run = (cwd, command, ...args) =>
+  execFileSync(command, args, {cwd, env, encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit']}).trim();
+
+const SOURCES = {
+  'npm pack'(t) {
+    const clone = tempFolder(t);
+    run(clone, 'git', 'clone', '--quiet', inProject('.'), '.');
+    return path.join(clone, run(clone, 'npm', 'pack', '--silent'));
+  },
+  'a git URL': () => `git+${pathToFileURL(inProject('.'))}`,
+};
+
+for (const [name, source] of Object.entries(SOURCES)) {
+  test(`installed from ${name}, the command serves the app and its demo`, async t => {
+    const home = tempFolder(t);
+    writeFileSync(path.join(home, 'package.json'), '{}');
+    run(home, 'npm', 'install', '--loglevel=error', source(t));
+    assert.equal(existsSync(path.join(home, 'node_modules/react-native')), false);
+    t.diagnostic(`on Node ${run(home, 'node', '--version')}`);
+
+    const command = spawn(path.join(home, 'node_modules/.bin/pdf-to-podcast'), {
+      cwd: home,
+      env,
+      stdio: ['ignore', 'pipe', 'inherit'],
+    });
+    t.after(() => command.kill());
+    const [url] = String(await once(command.stdout, 'data')).match(/http:\S+/);
+    const page = await openBrowser(tempFolder(t));
+    try {
+      await page.goto(url);
+      assert.match((await hearDemo(page, SAMPLES.ja)).join(), /火山/);
+      await page.getByTestId('open-episode').click();
+      await tapText(page, 1, /\p{sc=Han}{2}/u);
+      assert.match(await page.getByTestId('senses').innerText(), /[a-z]{3}/);
+    } finally {
+      await page.context().close();
+    }
+  });
+}
