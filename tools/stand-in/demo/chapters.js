@@ -19,25 +19,18 @@ const sizeOfParts = (parts, language) =>
   parts.flatMap(({passages}) => passages).reduce((sum, {text}) => sum + sizeOf(text, language), 0);
 
 /**
- * Each section's usable passages, with nothing said twice.
+ * Each section's usable passages.
  * @param {SourcePage[]} pages
  * @param {Language} language
  * @returns {Part[]}
  */
 function readParts(pages, language) {
   const sections = readSections(pages);
-  const [prose, loose] = [prosePassages, loosePassages].map(passagesIn => {
-    const seen = new Set();
-    const isNew = (/** @type {Passage} */ {text}) => !seen.has(text) && seen.add(text);
-    return sections
-      .map(({heading, paragraphs}) => ({
-        heading,
-        passages: passagesIn(paragraphs, language)
-          .filter(isNew)
-          .map(passage => ({...passage, heading: heading ?? ''})),
-      }))
-      .filter(({passages}) => passages.length > 0);
-  });
+  const [prose, loose] = [prosePassages, loosePassages].map(passagesIn =>
+    sections
+      .map(({heading, sentences}) => ({heading, passages: passagesIn(sentences, language)}))
+      .filter(({passages}) => passages.length > 0),
+  );
   const enough = Math.min(LEAST_PROSE_WORDS * UNITS_PER_WORD[language], sizeOfParts(loose, language) / 3);
   return sizeOfParts(prose, language) >= enough ? prose : loose;
 }
@@ -73,12 +66,8 @@ function titleFor(parts, language, taken) {
     parts
       .filter(part => sizeOfParts([part], language) >= largest / 4)
       .find(part => part.heading && !taken.has(part.heading) && !VAGUE_HEADING.test(part.heading)) ?? {};
-  const terms = [
-    ...countTerms(
-      parts.flatMap(({passages}) => passages),
-      language,
-    ).keys(),
-  ];
+  const passages = parts.flatMap(part => part.passages);
+  const terms = [...countTerms(passages, language).keys()];
   const words = heading ? [heading] : terms.filter(term => !taken.has(term)).slice(0, 2);
   words.forEach(word => taken.add(word));
   const title = words.join(language === 'ja' ? 'と' : ' and ');
@@ -112,6 +101,8 @@ export function findChapters(pages, language, mostChapters) {
   const taken = new Set();
   return groups.map(group => ({
     title: titleFor(group, language, taken),
-    passages: group.flatMap(({passages}) => passages),
+    passages: group.flatMap(({heading, passages}) =>
+      passages.map(passage => ({...passage, heading: heading ?? ''})),
+    ),
   }));
 }

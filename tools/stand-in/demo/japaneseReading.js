@@ -28,7 +28,7 @@ const UNITS = table(
 const VOWEL_ROWS = [
   'アカガサザタダナハバパマヤラワャァ',
   'イキギシジチヂニヒビピミリィ',
-  'ウクグスズツヅヌフブプムユルュゥヴ',
+  'ウクグスズツヅヌフブプムユルュゥ',
   'エケゲセゼテデネヘベペメレェ',
   'オコゴソゾトドノホボポモヨロヲョォ',
 ];
@@ -38,22 +38,23 @@ const shift = (kana, steps) => String.fromCharCode(kana.charCodeAt(0) + steps);
 const toKatakana = (/** @type {string} */ text) => text.replace(/[ぁ-ゖ]/g, kana => shift(kana, 0x60));
 
 /**
- * For a pair of kana that it lacks, espeak-ng says "Japanese letter" in English.
+ * Respells the rarer pairs of kana, for which espeak-ng would say "Japanese letter" in English.
  * @param {string} katakana
  */
 const keepToKnownSounds = katakana =>
   katakana
     .replace(/[ヵヶ]/g, 'カ')
-    .replace(
-      /(?<![ツフヴ])ァ|(?<![ウテデフヴ])ィ|(?<![トド])ゥ|(?<![ウシジチフヴ])ェ|(?<![ウフヴ])ォ|ヮ/g,
-      small => shift(small, 1),
+    .replace(/ヴ([ァィェォ]?)/g, (_, small) => (small ? 'バビベボ'['ァィェォ'.indexOf(small)] : 'ブ'))
+    .replace(/(?<![ツフ])ァ|(?<![ウテデフ])ィ|(?<![トド])ゥ|(?<![ウシジチフ])ェ|(?<![ウフ])ォ|ヮ/g, small =>
+      shift(small, 1),
     )
     .replace(/(?<![キギシジチヂニヒビピミリテデフ])[ャュョ]/g, small => shift(small, 1))
     .replace(
       /([^ー]?)ー+/g,
       (_, kana) => kana + (kana && (VOWEL_ROWS.find(row => row.includes(kana))?.[0] ?? '')),
     )
-    .replace(/ッ+(?=[ヴッ])/g, '');
+    .replace(/ッ(?![カ-ヂツ-ドハ-ポ])/g, '')
+    .replace(/(?=ウ[ィェォ])/g, ' ');
 
 /** Several hundred megabytes, so it is loaded only for Japanese. */
 export function loadTokenizer() {
@@ -99,7 +100,8 @@ export function readJapanese(text, tokenizer) {
     .replace(/(?<=\d) +(?=[^\d ])/g, '')
     .replace(/(?<=\d)(°C|[a-z]+)/g, unit => UNITS.get(unit) ?? unit)
     .replace(/(?<=月) ?1日/g, 'ツイタチ')
-    .replace(/(?<=\d)[~〜](?=\d)/g, 'から');
+    .replace(/(?<=\d)[~〜](?=\d)/g, 'から')
+    .replace(/\b([1-9])つ/g, (_, digit) => readNumber(digit, {text: 'つ', kana: 'ツ'}));
   // A number is one token to the dictionary only while it is one digit.
   const numbers = plain.match(NUMBER) ?? [];
   const tokens = tokenizer.tokenize(plain.replace(NUMBER, '0'));
@@ -109,7 +111,7 @@ export function readJapanese(text, tokenizer) {
     const token = tokens[index];
     const next = tokens.at(index + 1);
     if (token.surface_form === '0') {
-      const counts = next && (next.pos_detail_2 === '助数詞' || /^[つ月万億兆千]$/.test(next.surface_form));
+      const counts = next && (next.pos_detail_2 === '助数詞' || /^[月万億兆千]$/.test(next.surface_form));
       const counter = counts ? {text: next.surface_form, kana: pronounce(next, tokenizer)} : undefined;
       spoken += ` ${readNumber(numbers.shift() ?? '0', counter)}`;
       index += counts ? 1 : 0;

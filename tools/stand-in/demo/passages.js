@@ -82,16 +82,16 @@ function standsAlone(written, language) {
 
 /**
  * A sentence that leans on the one before it is kept only together with that one.
- * @param {Sentence[][]} paragraphs
+ * @param {Sentence[]} sentences
  * @param {Language} language
  * @returns {Passage[]}
  */
-export function prosePassages(paragraphs, language) {
+export function prosePassages(sentences, language) {
   /** @type {Sentence[][]} */
   const groups = [];
   /** @type {Sentence[] | null} */
   let open = null;
-  for (const {text, page} of paragraphs.flat()) {
+  for (const {text, page} of sentences) {
     const sentence = {text: tidy(text), page};
     if (!standsAlone(text, language)) {
       open = null;
@@ -113,17 +113,16 @@ export function prosePassages(paragraphs, language) {
 
 /**
  * For slides, verse and notes, which have hardly a full sentence: any line that is mostly words.
- * @param {Sentence[][]} paragraphs
+ * @param {Sentence[]} sentences
  * @param {Language} language
  * @returns {Passage[]}
  */
-export function loosePassages(paragraphs, language) {
+export function loosePassages(sentences, language) {
   const {sizes} = RULES[language];
   const stop = language === 'ja' ? '。' : '.';
   const pieces =
     language === 'ja' ? new RegExp(`.{1,${sizes[1]}}`, 'gu') : new RegExp(`(?:\\S+ ?){1,${sizes[1]}}`, 'g');
-  return paragraphs
-    .flat()
+  return sentences
     .filter(({text}) => !ADDRESS.test(text) && isMostlyWords(text, language))
     .flatMap(({text, page}) =>
       (tidy(text.split(UNSPEAKABLE).join(' ')).match(pieces) ?? []).map(piece => ({

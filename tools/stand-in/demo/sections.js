@@ -5,7 +5,7 @@ import {JAPANESE_CHAR} from '../text/language.js';
 import {splitSentences} from '../text/sentences.js';
 
 /** @typedef {{text: string, page: number}} Sentence */
-/** @typedef {{heading: string | null, paragraphs: Sentence[][]}} Section */
+/** @typedef {{heading: string | null, sentences: Sentence[]}} Section */
 
 const NUMBERING = /^(?:\d+(?:\.\d+)*\.?|[IVX]+\.|[A-Z]\.|(?:Chapter|Part) \d+[.:]?|第 ?\S{1,3} ?[章節])\s+/;
 const BULLET = /^(?:[•・●○■□◆◇▪–*-]\s*|\d+\.\s+|Abstract[—:.]\s*)/;
@@ -46,7 +46,7 @@ function headingIn(line, nextLine) {
  */
 const continues = (paragraph, line) =>
   !SENTENCE_END.test(paragraph) &&
-  (JAPANESE_CHAR.test(line) ? isProse(paragraph) && !BULLET.test(line) : /^[\p{Ll}(]/u.test(line));
+  (JAPANESE_CHAR.test(line) ? isProse(paragraph) && !BULLET.test(line) : /^(?:\p{Ll}{2}|a |\()/u.test(line));
 
 /**
  * @param {{text: string, page: number}[]} lines Those of one paragraph.
@@ -67,8 +67,11 @@ function sentencesOf(lines) {
   }));
 }
 
+/** @param {{text: string}[]} lines */
+const lengthOf = lines => lines.reduce((sum, {text}) => sum + text.length, 0);
+
 /**
- * Leaves out captions, footnotes, quotations with a credit, and such parts as the references.
+ * Leaves out captions, footnotes, quotations with a credit, repeats, and such parts as the references.
  * @param {SourcePage[]} pages
  * @returns {Section[]}
  */
@@ -80,7 +83,6 @@ export function readSections(pages) {
   /** @type {{heading: string | null, paragraphs: (typeof lines)[]}} */
   let section = {heading: null, paragraphs: []};
   const sections = [section];
-  let firstHeadingPage;
   for (const [index, {page, text}] of lines.entries()) {
     const nextLine = lines[index + 1]?.text ?? '';
     const paragraph = section.paragraphs.at(-1);
@@ -88,16 +90,23 @@ export function readSections(pages) {
     if (heading) {
       section = {heading, paragraphs: []};
       sections.push(section);
-      firstHeadingPage ??= page;
     } else if (paragraph && continues(paragraph[paragraph.length - 1].text, text)) {
       paragraph.push({page, text});
     } else if (!nextLine.startsWith('— ')) {
       section.paragraphs.push([{page, text: text.replace(BULLET, '')}]);
     }
   }
-  // What comes before a heading on the first page is a title block or an epigraph.
+
+  // A little text before a heading on the first page is a title block or an epigraph.
+  const lead = sections[0].paragraphs.flat();
+  const isFrontMatter = lead.every(({page}) => page === 1) && lengthOf(lead) < lengthOf(lines) / 3;
+  const seen = new Set();
+  const isNew = (/** @type {Sentence} */ {text}) => {
+    const letters = text.replace(/\P{L}/gu, '');
+    return !seen.has(letters) && seen.add(letters);
+  };
   return sections
-    .slice(firstHeadingPage === 1 ? 1 : 0)
+    .slice(isFrontMatter ? 1 : 0)
     .filter(({heading}) => !APPARATUS.test(heading ?? ''))
-    .map(({heading, paragraphs}) => ({heading, paragraphs: paragraphs.map(sentencesOf)}));
+    .map(({heading, paragraphs}) => ({heading, sentences: paragraphs.flatMap(sentencesOf).filter(isNew)}));
 }
