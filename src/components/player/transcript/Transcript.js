@@ -3,8 +3,9 @@
 import {FlashList} from '@shopify/flash-list';
 import {memo, useCallback, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useStore} from 'react-redux';
 import {lineId} from '../../../api/core/timeline.js';
-import {selectHeadings, selectScript} from '../../../reducers/player.js';
+import {selectCurrentIndex, selectHeadings, selectScript} from '../../../reducers/player.js';
 import {selectSettings} from '../../../reducers/settings.js';
 import {useAppSelector} from '../../hooks.js';
 import {useStrings} from '../../strings/index.js';
@@ -26,12 +27,15 @@ export const Transcript = memo(
   /** @param {{episode: SteadyEpisode}} props */
   function Lines({episode: {language, research}}) {
     const t = useStrings();
+    const store = useStore();
     const {compact} = useLayout();
     const {segments, sources} = useAppSelector(selectScript);
     const headings = useAppSelector(selectHeadings);
     const textScale = useAppSelector(state => selectSettings(state).textScale);
     const {openSource, browser} = useSourceLinks(showToast);
     const [scroller] = useState(createScroller);
+    // The list opens at the listener's place, with the line before it for context.
+    const [openingIndex] = useState(() => Math.max(0, selectCurrentIndex(store.getState()) - 1));
     const scale = textScale * (compact ? 0.9 : 1);
     const column = useMemo(
       () => [styles.column, compact && styles.compactColumn, {maxWidth: TEXT_WIDTH * scale + FRAME_WIDTH}],
@@ -76,6 +80,7 @@ export const Transcript = memo(
             data={segments}
             keyExtractor={lineId}
             renderItem={renderLine}
+            initialScrollIndex={openingIndex || undefined}
             drawDistance={400}
             tabIndex={0}
             contentContainerStyle={styles.content}

@@ -9,6 +9,8 @@ const RESTING_PLACE = 0.2;
 const LOWEST_PLACE = 0.8;
 const READER_SLACK = 32;
 const WORD_MARGIN = 72;
+// For its first 100 ms, the list keeps pulling itself back to its opening row.
+const OPENING_MS = 150;
 
 /** @typedef {import('react').ComponentRef<typeof import('react-native').View> | null} Box */
 
@@ -57,16 +59,21 @@ export function createScroller() {
       return;
     }
     const gap = chooseGap(place);
-    const distance = Math.abs(gap - place.gap);
-    goal = {index, gap, closest: distance};
-    if (distance > 1.5 * place.viewHeight) {
-      // The heights of rows that far off are guesses, which `scrollToIndex` corrects on its way.
-      jumpsInFlight += 1;
-      await list.scrollToIndex({index, viewOffset: -gap});
-      jumpsInFlight -= 1;
+    const travel = place.gap - gap;
+    goal = {index, gap, closest: Math.abs(travel)};
+    if (Math.abs(travel) < 1) {
+      return;
+    }
+    if (travel > 0 && travel < 1.5 * place.viewHeight) {
+      list.scrollToOffset({offset: place.top - gap, animated});
+      return;
+    }
+    // The heights of rows above, or far below, are guesses. Measuring them would throw a glide off its course.
+    jumpsInFlight += 1;
+    await list.scrollToIndex({index, viewOffset: -gap, animated: false});
+    jumpsInFlight -= 1;
+    if (Math.abs(travel) > place.viewHeight) {
       events.emit('laidOut');
-    } else if (distance >= 1) {
-      list.scrollToOffset({offset: Math.max(0, place.top - gap), animated});
     }
   }
 
@@ -108,10 +115,11 @@ export function createScroller() {
       onScroll,
       onScrollBeginDrag: () => events.emit('readerScrolled'),
       onLayout: () => events.emit('laidOut'),
-      onLoad() {
-        isLoaded = true;
-        events.emit('laidOut');
-      },
+      onLoad: () =>
+        void setTimeout(() => {
+          isLoaded = true;
+          events.emit('laidOut');
+        }, OPENING_MS),
     },
 
     /**
