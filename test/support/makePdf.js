@@ -1,4 +1,6 @@
 /** Makes the tests' PDFs. No font is embedded or looked up, so they come out the same on every machine. */
+
+/** @import {PDFContext} from '@cantoo/pdf-lib' */
 import {randomBytes} from 'node:crypto';
 import {writeFileSync} from 'node:fs';
 import path from 'node:path';
@@ -6,7 +8,17 @@ import {PDFDocument, PDFHexString} from '@cantoo/pdf-lib';
 import {FONTS} from './pdfFonts.js';
 import {tempFolder} from './tempFolder.js';
 
-export const PAGE = {width: 595, height: 842};
+/**
+ * @typedef {object} Style
+ * @property {number} [size]
+ * @property {keyof typeof FONTS} [font]
+ * @property {number} [degrees] Anticlockwise.
+ * @property {string} [actualText]
+ */
+/** @typedef {Style & {text: string | string[], x: number, y: number}} Run `y` is measured down from the top. */
+/** @typedef {{imageBytes?: number, rotate?: number, encrypt?: Parameters<PDFDocument['encrypt']>[0]}} Options */
+
+const PAGE = {width: 595, height: 842};
 
 const ENGLISH = [
   'Rivers carry sand and mud from the mountains down to the sea.',
@@ -27,7 +39,10 @@ const JAPANESE = [
   '人々は昔から、この平野で米を育ててきました。',
 ];
 
-/** Sentences of study prose. Each page's differ from its neighbours', and name the page in their middle. */
+/**
+ * Sentences of study prose. Each page's differ from its neighbours', and name the page in their middle.
+ * @param {number} page
+ */
 export function proseLines(page, {language = 'en', count = 14} = {}) {
   const sentences = language === 'ja' ? JAPANESE : ENGLISH;
   const lines = Array.from({length: count}, (_, line) => sentences[(page * 3 + line) % sentences.length]);
@@ -36,11 +51,19 @@ export function proseLines(page, {language = 'en', count = 14} = {}) {
   return lines;
 }
 
-/** Lines set one under another, as runs for `makePdf`. */
+/**
+ * Lines set one under another.
+ * @param {string[]} lines
+ * @param {Style & {x?: number, y?: number, leading?: number}} [style]
+ * @returns {Run[]}
+ */
 export const column = (lines, {x = 60, y = 100, size = 10, leading = size * 1.4, ...style} = {}) =>
   lines.map((text, line) => ({text, x, y: y + line * leading, size, ...style}));
 
-/** A PDF of prose: about 60 characters a line in English and 24 in Japanese, and at most 48 lines a page. */
+/**
+ * A PDF of prose: about 60 characters a line in English and 24 in Japanese, and at most 48 lines a page.
+ * @param {Options & {pages?: number, language?: string, linesPerPage?: number}} [options]
+ */
 export const textPdf = ({pages = 3, language = 'en', linesPerPage = 14, ...options} = {}) =>
   makePdf(
     Array.from({length: pages}, (_, index) => column(proseLines(index + 1, {language, count: linesPerPage}))),
@@ -52,7 +75,11 @@ export const imageOnlyPdf = ({pages = 1, imageBytes = 4096} = {}) =>
 
 export const passwordPdf = () => textPdf({encrypt: {userPassword: 'secret', ownerPassword: 'owner'}});
 
-/** Writes a PDF (or the promise of one) where a picker can find it, and gives its path. */
+/**
+ * Writes a PDF where a picker can find it, and gives its path.
+ * @param {import('node:test').TestContext} t
+ * @param {Uint8Array | Promise<Uint8Array>} bytes
+ */
 export async function savePdf(t, bytes, name = 'lesson.pdf') {
   const file = path.join(tempFolder(t), name);
   writeFileSync(file, await bytes);
@@ -60,8 +87,8 @@ export async function savePdf(t, bytes, name = 'lesson.pdf') {
 }
 
 /**
- * Each page is a list of runs, `{text, x, y, size, font, degrees, actualText}`, with y measured down from the top
- * and `font` one of `FONTS`.
+ * @param {Run[][]} pages
+ * @param {Options} [options] `imageBytes` is the size of a picture that fills each page.
  */
 export async function makePdf(pages, {imageBytes = 0, encrypt, rotate = 0} = {}) {
   const document = await PDFDocument.create({updateMetadata: false});
@@ -83,6 +110,10 @@ export async function makePdf(pages, {imageBytes = 0, encrypt, rotate = 0} = {})
   return Buffer.from(await document.save({addDefaultPage: false, useObjectStreams: false}));
 }
 
+/**
+ * @param {PDFContext} context
+ * @param {number} bytes
+ */
 function noiseImage(context, bytes) {
   const side = Math.floor(Math.sqrt(bytes));
   const shape = {Width: side, Height: side, ColorSpace: 'DeviceGray', BitsPerComponent: 8};
@@ -91,18 +122,29 @@ function noiseImage(context, bytes) {
   );
 }
 
+/**
+ * @param {PDFContext} context
+ * @param {Run[]} runs
+ */
 function makeFonts(context, runs) {
-  const fonts = Object.entries(Object.groupBy(runs, run => run.font ?? 'unicode')).map(([name, used]) => {
+  const fonts = [...Map.groupBy(runs, run => run.font ?? 'unicode')].map(([name, used]) => {
     const {dictionary, encode} = FONTS[name](context, [...new Set(used.flatMap(run => [...run.text]))]);
-    return [name, {encode, ref: context.register(context.obj({Type: 'Font', ...dictionary}))}];
+    return /** @type {const} */ ([
+      name,
+      {encode, ref: context.register(context.obj({Type: 'Font', ...dictionary}))},
+    ]);
   });
   return Object.fromEntries(fonts);
 }
 
+/**
+ * @param {Run} run
+ * @param {ReturnType<typeof makeFonts>} fonts
+ */
 function draw({text, x, y, size = 10, font = 'unicode', degrees = 0, actualText}, fonts) {
   const [cos, sin] = [Math.cos, Math.sin].map(part => part((degrees * Math.PI) / 180));
   const matrix = [cos, sin, -sin, cos, x, PAGE.height - y].map(value => value.toFixed(3)).join(' ');
-  const drawing = `BT /${font} ${size} Tf ${matrix} Tm <${fonts[font].encode(text)}> Tj ET`;
+  const drawing = `BT /${font} ${size} Tf ${matrix} Tm <${fonts[font].encode([...text])}> Tj ET`;
   return actualText
     ? `/Span <</ActualText ${PDFHexString.fromText(actualText)}>> BDC ${drawing} EMC`
     : drawing;

@@ -1,11 +1,17 @@
 /** The fonts of `makePdf`. Latin letters are half an em wide, and Japanese characters a whole one. */
+
+/** @import {PDFContext} from '@cantoo/pdf-lib' */
 import {PDFString} from '@cantoo/pdf-lib';
+
+/** @typedef {{dictionary: object, encode: (glyphs: string[]) => string}} Font `encode` gives hexadecimal. */
 
 const FULL_WIDTH = /[\u2e80-\u9fff\ufe10-\ufe4f\uff01-\uff60]/;
 
-const hex = (number, digits) => number.toString(16).padStart(digits, '0');
-const utf16 = text => Buffer.from(text, 'utf16le').swap16().toString('hex');
+const hex = (/** @type {number} */ number, /** @type {number} */ digits) =>
+  number.toString(16).padStart(digits, '0');
+const utf16 = (/** @type {string} */ text) => Buffer.from(text, 'utf16le').swap16().toString('hex');
 
+/** @type {(encoding: string, ordering: string, widths: (number | number[])[]) => object} */
 const compositeFont = (encoding, ordering, widths) => ({
   Subtype: 'Type0',
   BaseFont: 'HeiseiMin-W3',
@@ -22,23 +28,32 @@ const compositeFont = (encoding, ordering, widths) => ({
   ],
 });
 
-/** A font whose glyphs are numbered from 1, with a ToUnicode map that gives `meanings` for them. */
+/**
+ * A font whose glyphs are numbered from 1, with a ToUnicode map that gives `meanings` for them.
+ * @param {PDFContext} context
+ * @param {{dictionary: object, glyphs: string[], meanings?: string[], digits?: number}} font
+ * @returns {Font}
+ */
 function subsetFont(context, {dictionary, glyphs, meanings = glyphs, digits = 4}) {
   const range = `<${'0'.repeat(digits)}> <${'f'.repeat(digits)}>`;
   const pairs = meanings.map((text, index) => `<${hex(index + 1, digits)}> <${utf16(text)}>`);
   const map = `1 begincodespacerange ${range} endcodespacerange ${pairs.length} beginbfchar ${pairs.join(' ')} endbfchar`;
   return {
     dictionary: {...dictionary, ToUnicode: context.register(context.flateStream(map))},
-    encode: text => [...text].map(glyph => hex(glyphs.indexOf(glyph) + 1, digits)).join(''),
+    encode: text => text.map(glyph => hex(glyphs.indexOf(glyph) + 1, digits)).join(''),
   };
 }
 
+/** @type {(encoding: string) => Font} */
 const adobeJapan = encoding => ({
   dictionary: compositeFont(encoding, 'Japan1', [1, 230, 500]),
-  encode: utf16,
+  encode: text => utf16(text.join('')),
 });
 
-/** Each takes the glyphs that the document uses, and gives the font's dictionary and its way of encoding text. */
+/**
+ * Each is made for the glyphs that the document uses.
+ * @type {Record<'unicode' | 'widthless' | 'named' | 'japanese' | 'vertical', (context: PDFContext, glyphs: string[]) => Font>}
+ */
 export const FONTS = {
   /** Any text. Given as an array, each entry is one glyph. */
   unicode: (context, glyphs) =>

@@ -2,12 +2,13 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
 import {MAX_SOURCE_CHARS} from '../../../src/api/core/limits.js';
+import {createEnglish} from '../../../src/api/pdf/clean/english.js';
 import {cleanDocument} from '../../../src/api/pdf/clean/index.js';
 import {excerpt} from '../../../src/api/pdf/excerpt.js';
 import {readBundledData} from '../../../tools/pdf-reader/data.js';
 import {proseLines} from '../../support/makePdf.js';
 
-const {englishWords} = readBundledData();
+const english = createEnglish(readBundledData().english);
 const pageOf = items => ({width: 595, height: 842, items});
 
 test('whatever some pages draw, the result is printable and the other pages keep their text', () => {
@@ -37,7 +38,7 @@ test('whatever some pages draw, the result is printable and the other pages keep
   });
   fc.assert(
     fc.property(fc.array(fc.array(item, {maxLength: 30, size: 'max'}).map(pageOf), {maxLength: 4}), odd => {
-      const {pages} = cleanDocument([prose, ...odd], englishWords);
+      const {pages} = cleanDocument([prose, ...odd], english);
       assert.equal(pages.length, odd.length + 1);
       assert.equal(pages[0].replaceAll('\n', ' '), lines.join(' '));
       assert.doesNotMatch(pages.join('').replaceAll('\n', ''), /[\p{Cc}\p{Co}\p{Cs}]/u);

@@ -1,3 +1,5 @@
+const TRIGRAM = /(?=([a-z]{3}))/g;
+
 /** The word list has only nouns, verbs, adjectives and adverbs. */
 const SMALL_WORDS = `a an and as at by for from in of on the to up with cannot into onto upon within without toward
   whereas whereby whenever something anything everything someone anyone everyone somebody anybody everybody
@@ -15,20 +17,28 @@ const INFLECTIONS = [
   [/(.)\1(?:ed|ing|er|est)$/, '$1'],
 ];
 
+/** @param {string} text In lower case. */
+export const trigramsOf = text => Array.from(text.matchAll(TRIGRAM), match => match[1]);
+
+/**
+ * English words, and every run of three letters in them. Both lists are separated by spaces.
+ * @typedef {{words: string, trigrams: string}} EnglishLists
+ */
+
 /**
  * What the clean-up knows of English spelling. Both questions take lower case.
- * @param {string} wordList Separated by spaces.
+ * @param {EnglishLists} lists
  */
-export function createEnglish(wordList) {
-  const words = new Set(`${SMALL_WORDS} ${wordList}`.split(/\s+/));
-  const trigrams = new Set();
-  for (let index = 0; index < wordList.length; index++) {
-    trigrams.add(wordList.slice(index, index + 3));
-  }
+export function createEnglish(lists) {
+  const trigrams = new Set(lists.trigrams.split(' '));
+  /** @type {Set<string> | undefined} Slow to build, and many documents break no word. */
+  let words;
+  const isListed = (/** @type {string} */ word) =>
+    (words ??= new Set(`${SMALL_WORDS} ${lists.words}`.split(/\s+/))).has(word);
   return {
     /** @param {string} word */
     hasWord: word =>
-      words.has(word) || INFLECTIONS.some(([ending, plain]) => words.has(word.replace(ending, plain))),
+      isListed(word) || INFLECTIONS.some(([ending, plain]) => isListed(word.replace(ending, plain))),
     /** @param {string} trigram */
     hasTrigram: trigram => trigrams.has(trigram),
   };

@@ -4,6 +4,7 @@
  */
 
 /** @import {English} from './english.js' */
+import {trigramsOf} from './english.js';
 import {countCharacters, sum} from './statistics.js';
 
 // Non-characters, the archaic marks and rare ideographs where glyph numbers land, and bytes read as Latin-1.
@@ -22,7 +23,6 @@ const SPREAD_SCRIPTS = [
   /\p{scx=Ethiopic}/u,
 ];
 const NOISE = /[!-'*+;-@^`¡-¿]|\p{Ll}(?=\p{Lu})/gu;
-const TRIGRAM = /(?=([a-z]{3}))/g;
 
 /**
  * @param {string[]} texts
@@ -72,7 +72,7 @@ const isSymbolSoup = text => inkOf(text) >= 100 && countCharacters(text, NOISE) 
  * @param {English} english
  */
 function isScrambledLatin(text, english) {
-  const trigrams = [...text.toLowerCase().matchAll(TRIGRAM)].map(match => match[1]);
+  const trigrams = trigramsOf(text.toLowerCase());
   const ink = inkOf(text);
   const isLatinProse =
     trigrams.length >= Math.max(40, 0.1 * ink) && countCharacters(text, /[!-~]+/g) > 0.7 * ink;

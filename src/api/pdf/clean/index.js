@@ -1,10 +1,10 @@
 /** @import {Language} from '../../core/types.js' */
 /** @import {PdfText} from '../messages.js' */
+/** @import {English} from './english.js' */
 /** @import {Page} from './types.js' */
 import {AppError} from '../../core/errors.js';
 import {MIN_SOURCE_CHARS} from '../../core/limits.js';
 import {tidy} from './characters.js';
-import {createEnglish} from './english.js';
 import {dropFurniture} from './furniture.js';
 import {findGarbled} from './garbled.js';
 import {createHyphenMender} from './hyphens.js';
@@ -18,17 +18,16 @@ import {countCharacters, sum} from './statistics.js';
 /**
  * Turns what a PDF draws into the text that its author wrote, or throws when too little of that is there.
  * @param {Page[]} drawn
- * @param {string} englishWords Separated by spaces.
+ * @param {English} english
  * @returns {PdfText}
  */
-export function cleanDocument(drawn, englishWords) {
+export function cleanDocument(drawn, english) {
   const lined = drawn.map(({width, height, items}) => ({
     width,
     height,
     lines: toLines(dropRuby(dropCopies(toRuns(items)))),
   }));
   const bodies = dropFurniture(lined);
-  const english = createEnglish(englishWords);
   const mendHyphen = createHyphenMender(
     bodies.flat().map(line => line.text),
     english,

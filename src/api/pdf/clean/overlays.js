@@ -1,10 +1,10 @@
 /** Glyphs that are drawn over or above others, and mean something else when they are simply put in a row. */
 
 /** @import {Run} from './types.js' */
-import {groupBy} from './statistics.js';
 
 const ACCENTS = '`´ˆ˜¯˘˙¨˚˝ˇ¸˛';
 const COMBINING = '\u0300\u0301\u0302\u0303\u0304\u0306\u0307\u0308\u030A\u030B\u030C\u0327\u0328';
+const NEIGHBOURS = [0, -1, 1];
 const LEVEL = '0123456789+-−';
 const RAISED = '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻';
 
@@ -29,11 +29,16 @@ export function withAccent(line, text) {
  * @param {Run[]} runs
  */
 export function dropCopies(runs) {
-  const byText = groupBy(runs, run => run.text.trim());
-  return runs.filter(run => {
-    const near = (/** @type {Run} */ other) =>
-      Math.hypot(other.start - run.start, other.across - run.across) < 0.12 * run.size;
-    return byText.get(run.text.trim())?.find(near) === run;
+  /** @type {Set<string>} */
+  const drawn = new Set();
+  return runs.filter(({text, size, start, across}) => {
+    // Copies fall in the same or a neighbouring cell of a fine grid. A plot may hold thousands of equal marks.
+    const [column, row] = [start, across].map(position => Math.round(position / (0.08 * size)));
+    const key = (/** @type {number} */ right, /** @type {number} */ down) =>
+      `${column + right} ${row + down} ${size} ${text.trim()}`;
+    const isCopy = NEIGHBOURS.some(right => NEIGHBOURS.some(down => drawn.has(key(right, down))));
+    drawn.add(key(0, 0));
+    return !isCopy;
   });
 }
 

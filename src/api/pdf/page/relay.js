@@ -13,7 +13,7 @@ const tellApp = message =>
 const source = JSON.parse(document.getElementById('worker')?.textContent ?? '');
 const worker = new Worker(URL.createObjectURL(new Blob([source], {type: 'text/javascript'})));
 // pdf.js greets whoever started its worker, with an object that is not for the app.
-worker.onmessage = ({data}) => typeof data === 'string' && tellApp(data);
+worker.addEventListener('message', ({data}) => typeof data === 'string' && tellApp(data));
 worker.onerror = () =>
   tellApp(JSON.stringify(/** @satisfies {ReaderMessage} */ ({type: 'refused', code: 'pdf-reader-failed'})));
 

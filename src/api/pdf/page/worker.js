@@ -1,18 +1,20 @@
 /** Runs in the reader page's worker: collects the file, reads it and cleans its text. */
 
 /** @import {PdfErrorCode} from '../../core/errors.js' */
+/** @import {EnglishLists} from '../clean/english.js' */
 /** @import {ReaderMessage, Slice} from '../messages.js' */
 import {AppError} from '../../core/errors.js';
+import {createEnglish} from '../clean/english.js';
 import {cleanDocument} from '../clean/index.js';
 import {extractPages} from './extract.js';
 
 /**
- * `cMaps` holds base64 by file name, and `englishWords` is separated by spaces.
- * @typedef {{cMaps: Record<string, string>, englishWords: string}} BundledData
+ * `cMaps` holds base64 by file name.
+ * @typedef {{cMaps: Record<string, string>, english: EnglishLists}} BundledData
  */
 
 /** The build sets this ahead of the script. */
-const {cMaps, englishWords} = /** @type {BundledData} */ (Reflect.get(self, 'BUNDLED_DATA'));
+const {cMaps, english} = /** @type {BundledData} */ (Reflect.get(self, 'BUNDLED_DATA'));
 
 /** @param {ReaderMessage} message */
 const tellApp = message => self.postMessage(JSON.stringify(message));
@@ -24,13 +26,15 @@ self.onmessage = ({data}) => {
   /** @type {Slice} */
   const {size, start, base64} = JSON.parse(data);
   const bytes = atob(base64);
+  const end = start + bytes.length;
+  if (end < size) {
+    tellApp({type: 'more', start: end});
+  }
   file ??= new Uint8Array(size);
   for (let index = 0; index < bytes.length; index++) {
     file[start + index] = bytes.charCodeAt(index);
   }
-  if (start + bytes.length < size) {
-    tellApp({type: 'more', start: start + bytes.length});
-  } else {
+  if (end >= size) {
     read(file);
   }
 };
@@ -41,7 +45,7 @@ async function read(bytes) {
     const pages = await extractPages(bytes, cMaps, (pagesRead, pageCount) =>
       tellApp({type: 'progress', pagesRead, pageCount}),
     );
-    tellApp({type: 'read', text: cleanDocument(pages, englishWords)});
+    tellApp({type: 'read', text: cleanDocument(pages, createEnglish(english))});
   } catch (error) {
     const code = error instanceof AppError ? /** @type {PdfErrorCode} */ (error.code) : 'pdf-reader-failed';
     tellApp({type: 'refused', code});

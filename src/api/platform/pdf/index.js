@@ -12,7 +12,7 @@ const PAGE_URL =
     ? encodeURI(`file://${MainBundlePath}/${PAGE_NAME}`)
     : `file:///android_asset/${PAGE_NAME}`;
 
-/** @type {(ReaderListener & {id: number, view: RefObject<WebView | null>})[]} */
+/** @type {(ReaderListener & {id: number, view: RefObject<WebView<{}> | null>})[]} */
 let readers = [];
 let lastId = 0;
 /** @type {Emitter<void>} */
