@@ -78,6 +78,21 @@ test('a long swipe or the button deletes for good; a short swipe does nothing', 
   assert.equal(await page.getByTestId('export-words').count(), 0);
 });
 
+test('a finger can swipe a word away', async t => {
+  const page = await openWithWords(t, [{}], {hasTouch: true});
+  await rowOf(page, '栄養').hover();
+  const {y} = await rowOf(page, '栄養').boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, ...xs) =>
+    session.send('Input.dispatchTouchEvent', {type, touchPoints: xs.map(x => ({x, y: y + 20}))});
+  await touch('touchStart', 700);
+  for (let x = 680; x >= 400; x -= 20) {
+    await touch('touchMove', x);
+  }
+  await touch('touchEnd');
+  await seeText(page, 'No saved words yet');
+});
+
 test('the list and the export follow a renamed episode, and the words go with a deleted one', async t => {
   const page = await openWithWords(t, [{}]);
   await seeText(page, '1 word');

@@ -22,67 +22,85 @@ function Row({word, onOpen, onDelete}) {
   const styles = useStyles();
   const t = useStrings();
   const {compact, gutter} = useLayout();
-  const title = useAppSelector(state => selectEpisode(state, word.episodeId)?.title);
-  const {language, headword, reading, senses} = word;
-  // The sense that the sentence uses may be any of them.
-  const gist = senses.flatMap(({glosses}) => glosses.slice(0, senses.length > 1 ? 3 : undefined));
-  const [before, used, after] = splitAtWord(word);
 
   return (
     <SwipeToDelete onDelete={() => onDelete(word)}>
-      <View testID="saved-word" style={[styles.row, {paddingRight: gutter - space.md}]}>
-        <Touchable
-          testID="open-saved-word"
-          accessibilityHint={t.savedWords.openHint}
-          onPress={() => onOpen(word)}
-          style={[styles.content, !compact && styles.columns, {paddingLeft: gutter}]}
-        >
-          <View style={[styles.part, !compact && styles.entryColumn]}>
-            <View style={styles.heading}>
-              <Text variant="title" language={language} style={styles.words}>
-                {headword}
-              </Text>
-              {reading !== '' && reading !== headword && (
-                <Text color="softInk" language={language} style={styles.words}>
-                  {reading}
-                </Text>
-              )}
-            </View>
-            <Text language={glossLanguage(language)} numberOfLines={2}>
-              {joinGlosses(gist, language)}
-            </Text>
-          </View>
-          <View style={[styles.part, styles.quote, !compact && styles.quoteColumn]}>
-            <Text language={language}>
-              {before}
-              <Text color="onMarker" language={language} style={styles.marked}>
-                {used}
-              </Text>
-              {after}
-            </Text>
-            <View style={styles.episode}>
-              <Icon glyph={Headphones} color="softInk" size={14} />
-              <Text variant="caption" color="softInk" numberOfLines={1} style={styles.words}>
-                {title}
-              </Text>
-            </View>
-          </View>
-        </Touchable>
-        <IconButton
-          testID="delete-saved-word"
-          label={t.savedWords.deleteWord(headword)}
-          glyph={Trash}
-          color="softInk"
-          size={20}
-          onPress={() => onDelete(word)}
-          style={styles.delete}
-        />
-      </View>
+      {swiping => (
+        <View testID="saved-word" style={[styles.row, {paddingRight: gutter - space.md}]}>
+          <Touchable
+            testID="open-saved-word"
+            accessibilityHint={t.savedWords.openHint}
+            onPress={() => !swiping && onOpen(word)}
+            style={[styles.content, !compact && styles.columns, {paddingLeft: gutter}]}
+          >
+            <EntrySummary word={word} compact={compact} />
+            <Quotation word={word} compact={compact} />
+          </Touchable>
+          <IconButton
+            testID="delete-saved-word"
+            label={t.savedWords.deleteWord(word.headword)}
+            glyph={Trash}
+            color="softInk"
+            size={20}
+            onPress={() => !swiping && onDelete(word)}
+            style={styles.delete}
+          />
+        </View>
+      )}
     </SwipeToDelete>
   );
 }
 
 export const SavedWordRow = memo(Row);
+
+/** @param {{word: SavedWord, compact: boolean}} props */
+function EntrySummary({word: {language, headword, reading, senses}, compact}) {
+  const styles = useStyles();
+  // A little of each sense, since the sentence may use any of them.
+  const gist = senses.flatMap(({glosses}) => (senses.length > 1 ? glosses.slice(0, 3) : glosses));
+  return (
+    <View style={[styles.part, !compact && styles.entryColumn]}>
+      <View style={styles.heading}>
+        <Text variant="title" language={language} style={styles.words}>
+          {headword}
+        </Text>
+        {reading !== '' && reading !== headword && (
+          <Text color="softInk" language={language} style={styles.words}>
+            {reading}
+          </Text>
+        )}
+      </View>
+      <Text language={glossLanguage(language)} numberOfLines={2}>
+        {joinGlosses(gist, language)}
+      </Text>
+    </View>
+  );
+}
+
+/** @param {{word: SavedWord, compact: boolean}} props */
+function Quotation({word, compact}) {
+  const styles = useStyles();
+  const title = useAppSelector(state => selectEpisode(state, word.episodeId)?.title);
+  const {language} = word;
+  const [before, used, after] = splitAtWord(word);
+  return (
+    <View style={[styles.part, styles.quote, !compact && styles.quoteColumn]}>
+      <Text language={language}>
+        {before}
+        <Text color="onMarker" language={language} style={styles.marked}>
+          {used}
+        </Text>
+        {after}
+      </Text>
+      <View style={styles.episode}>
+        <Icon glyph={Headphones} color="softInk" size={14} />
+        <Text variant="caption" color="softInk" numberOfLines={1} style={styles.words}>
+          {title}
+        </Text>
+      </View>
+    </View>
+  );
+}
 
 const useStyles = makeStyles(colors => ({
   row: {

@@ -9,7 +9,10 @@ import {Icon} from '../ui/Icon.js';
 const DELETE_DISTANCE = 120;
 const SLOP = 16;
 
-/** @param {{onDelete: () => Promise<unknown>, children: import('react').ReactNode}} props */
+/**
+ * The content is told when it is being swiped, because a browser ends a swipe with a mouse as a click.
+ * @param {{onDelete: () => Promise<unknown>, children: (swiping: boolean) => import('react').ReactNode}} props
+ */
 export function SwipeToDelete({onDelete, children}) {
   const styles = useStyles();
   const [shift] = useState(() => new Animated.Value(0));
@@ -41,9 +44,7 @@ export function SwipeToDelete({onDelete, children}) {
             <Icon glyph={Trash} color="danger" size={24} />
           </View>
         )}
-        <Animated.View style={[swiping && styles.untouchable, {transform: [{translateX: shift}]}]}>
-          {children}
-        </Animated.View>
+        <Animated.View style={{transform: [{translateX: shift}]}}>{children(swiping)}</Animated.View>
       </View>
     </GestureDetector>
   );
@@ -56,6 +57,4 @@ const useStyles = makeStyles(colors => ({
     paddingRight: space.xl,
     backgroundColor: colors.dangerWash,
   },
-  // Otherwise a swipe with a mouse would end as a click on the row.
-  untouchable: {pointerEvents: 'none'},
 }));
