@@ -49,6 +49,7 @@ test('ruby and emphasis dots go, whether drawn inside a line or after it', async
     {text: '岩石がとける', x: 90, y: 300},
     {text: 'ちか', x: 65, y: 291, size: 5},
     {text: '﹅', x: 122, y: 291, size: 5},
+    {text: '⼂', x: 132, y: 291, size: 5},
   ];
   assert.equal(await readPage(runs), '地下の岩石がとける');
 });

@@ -16,6 +16,7 @@ const REFUSED = [
   ['a PDF with no pages', 'pdf-damaged', () => makePdf([])],
   ['a PDF with a password', 'pdf-password', passwordPdf],
   ['201 pages', 'pdf-too-many-pages', () => textPdf({pages: 201})],
+  ['a scan with a few stray marks', 'pdf-too-little-text', () => pdfOf(['\uF0A7 \uF0B7'])],
   ['a scan', 'pdf-too-little-text', imageOnlyPdf],
   [
     'a scan stamped on every page',

@@ -10,11 +10,11 @@ const PRESENTATION_FORMS = /[\u2E80-\u2FDF\uFB00-\uFDFF\uFE10-\uFE4F\uFE70-\uFEF
 const LOOK_ALIKES = new Map(
   `⺠民 ⻁虎 ⻄西 ⻆角 ⻑長 ⻘青 ⻝食 ⻣骨 ⻤鬼 ⻨麦 ⻩黄 ⻫斉 ⻭歯 ⻯竜 ⻱龜 ⻲亀 ⼾戸 ⾭青 ⿈黄 ⿊黒
    ⻅见 ⻉贝 ⻋车 ⻓长 ⻔门 ⻙韦 ⻚页 ⻛风 ⻜飞 ⻢马 ⻥鱼 ⻦鸟 ⻧卤 ⻬齐 ⻮齿 ⻰龙 ⻳龟
-   ︐， ︓： ︔； ︕！ ︖？ ︙… ︰‥ ︵（ ︶） ‐- ‑-`
+   ︐， ︓： ︔； ︕！ ︖？ ︙… ︰‥ ︵（ ︶） ‐- ‑- ‧・ \u0336—`
     .split(/\s+/)
     .map(([lookAlike, meaning]) => [lookAlike, meaning]),
 );
-const LOOK_ALIKE = new RegExp(`[${[...LOOK_ALIKES.keys()].join('')}]`, 'g');
+const LOOK_ALIKE = new RegExp([...LOOK_ALIKES.keys()].join('|'), 'g');
 
 const UNPRINTABLE = /[\p{Cc}\p{Co}\p{Cs}\p{Cn}\uFFFC\uFFFD\u00AD\u200B\uFEFF]/gu;
 const DOT_LEADER = /(?: ?[.·・…]){6,}/g;

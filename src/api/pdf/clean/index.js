@@ -13,7 +13,10 @@ import {dropCopies} from './overlays.js';
 import {mendPageBreaks, toParagraphs} from './paragraphs.js';
 import {dropRuby} from './ruby.js';
 import {toRuns} from './runs.js';
-import {countCharacters, sum} from './statistics.js';
+import {countCharacters} from './statistics.js';
+
+/** A scan may carry this many meaningless characters and still be only a scan. */
+const STRAY_MARKS = 100;
 
 /**
  * Turns what a PDF draws into the text that its author wrote, or throws when too little of that is there.
@@ -40,7 +43,8 @@ export function cleanDocument(drawn, english) {
   const pages = texts.map((text, page) => (garbled[page] ? '' : tidy(text)));
 
   const readable = pages.join('');
-  if (sum(texts.map((text, page) => (garbled[page] ? text.length : 0))) > readable.length) {
+  const lost = texts.filter((_, page) => garbled[page]).join('');
+  if (lost.length > Math.max(readable.length, STRAY_MARKS)) {
     throw new AppError('pdf-garbled');
   }
   if (readable.length < MIN_SOURCE_CHARS) {

@@ -3,6 +3,7 @@ import {median, typicalRun} from './statistics.js';
 
 /** How far into the page a header or footer may reach. */
 const MARGIN_SHARE = 0.25;
+const DOUBLE_SPACING_GAP = 1.2;
 
 /** @typedef {{width: number, height: number, lines: Line[]}} LinedPage */
 /** @typedef {'top' | 'bottom' | 'left' | 'right'} Side */
@@ -25,40 +26,43 @@ const SIDES = ['top', 'bottom', 'left', 'right'];
  * @returns {MarginLine[][]} One list for each side.
  */
 export function marginLines(page) {
-  const upright = page.lines.filter(line => !isSlanted(line));
+  const lines = page.lines.filter(line => !isSlanted(line));
+  return lines.length ? SIDES.map(side => linesNear(side, {...page, lines})) : [];
+}
 
-  if (!upright.length) {
-    return [];
-  }
-  const body = typicalRun(upright);
-
-  return SIDES.map(side => {
-    const sideways = side === 'left' || side === 'right';
-    const reach = MARGIN_SHARE * (sideways ? page.width : page.height);
-    const runsAlong = (/** @type {Line} */ line) => quarterTurns(line) % 2 === (sideways ? 1 : 0);
-    const usualGap = runsAlong(body) ? Math.min(lineGap(upright), 1.2) : 0;
-    const placed = upright
-      .map(line => ({line, ...distances(line, side, page)}))
-      .sort((a, b) => a.near - b.near);
+/**
+ * @param {Side} side
+ * @param {LinedPage} page
+ * @returns {MarginLine[]}
+ */
+function linesNear(side, page) {
+  const body = typicalRun(page.lines);
+  const sideways = side === 'left' || side === 'right';
+  const runsAlong = (/** @type {Line} */ line) => quarterTurns(line) % 2 === (sideways ? 1 : 0);
+  const inwards = page.lines
     // A stamp up the side of the page may start below the footer, and does not make the footer body text.
-    const ordered = placed.filter(({line}) => runsAlong(line) || !isSideStamp(line, body));
+    .filter(line => runsAlong(line) || !isSideStamp(line, body))
+    .map(line => ({line, ...distances(line, side, page)}))
+    .sort((a, b) => a.near - b.near);
 
-    // Short lines at the side of a page are labels and notes, which belong to the body.
-    const bodyStart = ordered.findIndex(({line, far}) => far > reach || (sideways && !runsAlong(line)));
-    const outer = bodyStart < 0 ? ordered : ordered.slice(0, bodyStart);
-    let inner = -Infinity;
-    const gapFollows = outer.map(({line, far}, index) => {
-      inner = Math.max(inner, far);
-      return (ordered[index + 1]?.near ?? Infinity) - inner > (usualGap + 0.3) * line.size;
-    });
-    const lastApart = gapFollows.lastIndexOf(true);
-    return outer.map(({line, near, far}, index) => ({
-      line,
-      side,
-      depth: (near + far) / 2,
-      apart: index <= lastApart,
-    }));
+  const reach = MARGIN_SHARE * (sideways ? page.width : page.height);
+  // Short lines at the side of a page are labels and notes, which belong to the body.
+  const bodyStart = inwards.findIndex(({line, far}) => far > reach || (sideways && !runsAlong(line)));
+  const margin = bodyStart < 0 ? inwards : inwards.slice(0, bodyStart);
+
+  const wideGap = 0.3 + (runsAlong(body) ? Math.min(lineGap(page.lines), DOUBLE_SPACING_GAP) : 0);
+  let covered = -Infinity;
+  const gapFollows = margin.map(({line, far}, index) => {
+    covered = Math.max(covered, far);
+    return (inwards[index + 1]?.near ?? Infinity) - covered > wideGap * line.size;
   });
+  const lastApart = gapFollows.lastIndexOf(true);
+  return margin.map(({line, near, far}, index) => ({
+    line,
+    side,
+    depth: (near + far) / 2,
+    apart: index <= lastApart,
+  }));
 }
 
 /** @param {Line} line */

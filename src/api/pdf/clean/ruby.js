@@ -5,7 +5,7 @@ import {groupBy} from './statistics.js';
 
 const MAX_RUBY_SCALE = 0.67;
 const KANA = /^[\s\u3041-\u30FF]*[\u3041-\u30FA\u30FC][\s・]*$/;
-const EMPHASIS_DOTS = /^[\s・、﹅﹆•●○◦▲△◉]+$/;
+const EMPHASIS_DOTS = /^[\s・、丶﹅﹆•●○◦▲△◉]+$/;
 const TAKES_RUBY = /[\p{Script=Han}\p{Script=Latin}\p{N}]/u;
 
 /**
@@ -19,13 +19,10 @@ export function dropRuby(runs) {
 
   /** @param {Run} run */
   function isRuby(run) {
-    const takesIt = KANA.test(run.text) ? TAKES_RUBY : EMPHASIS_DOTS.test(run.text) && HAS_WIDE;
-    const isNear = (/** @type {Run} */ base) =>
-      run.start < base.end + base.size && run.end > base.start - base.size;
-    return (
-      takesIt &&
-      rows.some(row => ridesOn(run, row[0]) && row.some(base => isNear(base) && takesIt.test(base.text)))
-    );
+    const takesIt = KANA.test(run.text) ? TAKES_RUBY : HAS_WIDE;
+    const isBase = (/** @type {Run} */ base) =>
+      run.start < base.end + base.size && run.end > base.start - base.size && takesIt.test(base.text);
+    return mayBeRuby(run) && rows.some(row => ridesOn(run, row[0]) && row.some(isBase));
   }
 
   return runs.filter(
@@ -39,14 +36,15 @@ export function dropRuby(runs) {
  * @param {Run | undefined} second
  */
 function isProse(first, second) {
-  if (!first || !second || !haveSimilarSize(first, second) || !TAKES_RUBY.test(first.text + second.text)) {
+  if (!first || !second || (mayBeRuby(first) && mayBeRuby(second))) {
     return false;
   }
-  return (
-    Math.abs(first.across - second.across) < 0.2 * first.size &&
-    Math.abs(second.start - first.end) < 0.4 * first.size
-  );
+  const level = Math.abs(first.across - second.across) < 0.2 * first.size;
+  return level && haveSimilarSize(first, second) && Math.abs(second.start - first.end) < 0.4 * first.size;
 }
+
+/** @param {Run} run */
+const mayBeRuby = run => KANA.test(run.text) || EMPHASIS_DOTS.test(run.text);
 
 /**
  * Whether small text touches a line from above, or from the right in vertical writing.

@@ -1,6 +1,6 @@
 /** @import {Item, Run} from './types.js' */
 import {HAS_WIDE, restoreCharacters, WIDE} from './characters.js';
-import {sum} from './statistics.js';
+import {totalLength} from './statistics.js';
 
 const DOWN = 90;
 /** How far above the baseline a glyph's middle and top are, in ems. */
@@ -41,10 +41,8 @@ function turnStackedGlyphs(items) {
   const stacked = items.map(
     (item, index) => isUnder(items[index - 1], item) || isUnder(item, items[index + 1]),
   );
-  const characters = sum(items.map(item => item.text.length));
-  const pageIsVertical =
-    sum(items.map((item, index) => (stacked[index] || item.vertical ? item.text.length : 0))) >
-    characters / 3;
+  const verticalItems = items.filter((item, index) => stacked[index] || item.vertical);
+  const pageIsVertical = totalLength(verticalItems) > totalLength(items) / 3;
 
   return items.map((item, index) => {
     const inRow = isBeside(items[index - 1], item) || isBeside(item, items[index + 1]);

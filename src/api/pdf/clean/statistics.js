@@ -3,6 +3,9 @@
 /** @param {number[]} values */
 export const sum = values => values.reduce((total, value) => total + value, 0);
 
+/** @param {{text: string}[]} pieces */
+export const totalLength = pieces => sum(pieces.map(({text}) => text.length));
+
 /**
  * @param {number[]} values
  * @returns {number | undefined}
@@ -37,7 +40,7 @@ export function groupBy(values, keyOf) {
  * @param {Run[]} runs At least one.
  */
 export function typicalRun(runs) {
-  let remaining = sum(runs.map(run => run.text.length)) / 2;
+  let remaining = totalLength(runs) / 2;
   return (
     [...runs].sort((a, b) => b.size - a.size).find(run => (remaining -= run.text.length) <= 0) ?? runs[0]
   );
