@@ -26,7 +26,7 @@ export function createVoice() {
   /** @param {SpokenLine} line */
   async function synthesise(line) {
     clearTimeout(idleTimer);
-    worker ??= new Worker(new URL('speechWorker.js', import.meta.url));
+    worker ??= new Worker(new URL('speechWorker.js', import.meta.url), {execArgv: []});
     worker.postMessage(line);
     try {
       const [bytes] = await once(worker, 'message');
