@@ -6,6 +6,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import {MANIFEST_NAME} from '../../src/api/platform/dictionary/port.js';
 import {downloadFromDebian, downloadFromPublishers, hasApt, PUBLISHERS} from './download.js';
+import {inTurn} from './lock.js';
 
 const PROJECT = path.join(import.meta.dirname, '../..');
 const CACHE = path.join(PROJECT, '.cache');
@@ -17,18 +18,20 @@ const BUILDER = ['tools/dictionary/**/*.{js,tsv}', 'src/api/dictionary/**/*.js']
  * @param {string} [cache]
  * @returns {Promise<string>} The database's path.
  */
-export async function buildDictionary(cache = CACHE) {
-  if (existsSync(sourcesFile(cache))) {
+export const buildDictionary = (cache = CACHE) =>
+  inTurn(cache, async () => {
+    if (!existsSync(sourcesFile(cache))) {
+      console.error('Downloading the dictionaries…');
+      return build(
+        cache,
+        hasApt() ? downloadFromDebian : folder => downloadFromPublishers(folder, PUBLISHERS),
+      );
+    }
     const sourcesJson = await fs.readFile(sourcesFile(cache));
     const file = databaseFile(cache, sourcesJson);
-    if (existsSync(file) && manifestIn(cache)?.file === path.basename(file)) {
-      return file;
-    }
-    return build(cache, async () => JSON.parse(sourcesJson.toString()));
-  }
-  console.error('Downloading the dictionaries…');
-  return build(cache, hasApt() ? downloadFromDebian : folder => downloadFromPublishers(folder, PUBLISHERS));
-}
+    const isFresh = existsSync(file) && manifestIn(cache)?.file === path.basename(file);
+    return isFresh ? file : build(cache, async () => JSON.parse(sourcesJson.toString()));
+  });
 
 /**
  * Rebuilds the database from the publishers' current files. A failure leaves the old one in place.
@@ -36,7 +39,7 @@ export async function buildDictionary(cache = CACHE) {
  * @param {Publishers} [publishers]
  */
 export const refreshDictionary = (cache = CACHE, publishers = PUBLISHERS) =>
-  build(cache, folder => downloadFromPublishers(folder, publishers));
+  inTurn(cache, () => build(cache, folder => downloadFromPublishers(folder, publishers)));
 
 /** @param {string} cache */
 const sourcesFile = cache => path.join(cache, 'dictionary-sources.json');
@@ -69,7 +72,10 @@ function databaseFile(cache, sourcesJson) {
 async function build(cache, getSources) {
   const assets = path.join(cache, 'assets');
   await fs.mkdir(assets, {recursive: true});
-  const work = await fs.mkdtemp(path.join(cache, 'dictionary-build-'));
+  const work = path.join(cache, 'dictionary-build');
+  // A build that was killed leaves its folder behind.
+  await fs.rm(work, {recursive: true, force: true});
+  await fs.mkdir(work);
   /** @type {(target: string, text: string) => Promise<void>} */
   const replace = async (target, text) => {
     await fs.writeFile(path.join(work, 'next'), text);

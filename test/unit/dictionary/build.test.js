@@ -6,9 +6,11 @@ import {mkdirSync, readdirSync, readFileSync, statSync, writeFileSync} from 'nod
 import {createServer} from 'node:http';
 import path from 'node:path';
 import test from 'node:test';
+import {setTimeout as delay} from 'node:timers/promises';
 import {gzipSync} from 'node:zlib';
 import {createDictionary} from '../../../src/api/dictionary/index.js';
 import {buildDictionary, refreshDictionary} from '../../../tools/dictionary/index.js';
+import {inTurn} from '../../../tools/dictionary/lock.js';
 import {openNodeSql} from '../../platform/sqlite.js';
 import {tempFolder} from '../../support/tempFolder.js';
 
@@ -76,6 +78,18 @@ test('a refresh builds from the publishers’ files, is kept by the next start, 
   assert.deepEqual(manifest, {file, bytes: statSync(second).size});
 });
 
+test('tasks in one cache take turns, and a failed one lets the next go on', async t => {
+  const cache = tempFolder(t);
+  const steps = [];
+  const failing = inTurn(cache, async () => {
+    await delay(120);
+    steps.push('first');
+    throw new Error('failed');
+  });
+  await Promise.all([assert.rejects(failing, /failed/), inTurn(cache, async () => steps.push('second'))]);
+  assert.deepEqual(steps, ['first', 'second']);
+});
+
 const FAULTS = [
   ['a missing file', '/edict.gz', () => undefined, /edict\.gz: the server answered 404/],
   ['a cut-off file', '/edict.gz', whole => whole.subarray(0, -9), /edict\.gz: unexpected end of file/],
@@ -89,6 +103,6 @@ for (const [fault, url, spoil, message] of FAULTS) {
     const {files, publishers} = await startPublishers(t);
     files[url] = spoil(files[url]);
     await assert.rejects(refreshDictionary(cache, publishers), message);
-    assert.deepEqual(contentsOf(cache), ['assets']);
+    assert.deepEqual(contentsOf(cache), ['assets', 'dictionary.lock']);
   });
 }

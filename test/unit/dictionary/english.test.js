@@ -49,10 +49,12 @@ const KINDS = {
   ],
   'phrasal verbs and terms': [
     ['She [gave up] after a week.', 'give up', 'verb', 'past'],
+    ['It [led to] war.', 'lead to', 'verb', 'past'],
     ['It [takes place] at night.', 'take place', 'verb', 'thirdPerson'],
     ['They burn coal in [steam engines].', 'steam engine', 'noun', 'plural'],
   ],
   'words that only stand side by side': [
+    ['By the [end] of it.', 'end', 'noun'],
     ['They [live] in cities.', 'live', 'verb'],
     ['Take what they [give]. Up we go.', 'give', 'verb'],
   ],

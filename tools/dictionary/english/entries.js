@@ -11,7 +11,7 @@ import {reverseEntry} from './reversed.js';
 import {Translations} from './translations.js';
 import {WordNet} from './wordnet.js';
 
-/** @typedef {{partOfSpeech: PartOfSpeech, glosses: string[], frequency: number, listed: boolean}} Use */
+/** @typedef {{partOfSpeech: PartOfSpeech, glosses: string[], frequency: number, listed: boolean, isGrammar: boolean}} Use */
 /** @typedef {{headword: string, key: string, capitalized: boolean, uses: Use[]}} EnglishEntry */
 
 const DERIVED_VERB_DISTANCE = 10;
@@ -146,6 +146,7 @@ function finish({headword, key, capitalized, isTerm, isGrammarWord, uses: drafte
       glosses,
       frequency: frequency || wordNet.frequency(key, partOfSpeech === 'properNoun' ? 'noun' : partOfSpeech),
       listed,
+      isGrammar: frequency > 0,
     }))
     .sort((a, b) => b.frequency - a.frequency)
     .filter(({frequency, listed}, _, [main]) => listed || frequency >= main.frequency * MIN_SHARE);

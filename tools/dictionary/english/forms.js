@@ -1,7 +1,7 @@
 /** @import {Inflection, PartOfSpeech} from '../../../src/api/core/words.js' */
 /** @import {EnglishForm} from '../../../src/api/dictionary/store.js' */
 /** @import {EnglishEntry, Use} from './entries.js' */
-import {PARTICLE} from '../../../src/api/dictionary/english/phrases.js';
+import {ALSO_PREPOSITION, PARTICLE} from '../../../src/api/dictionary/english/phrases.js';
 import {inflect, TAGS} from './inflect.js';
 
 /** Roughly what share of a word's uses each form has. @type {Partial<Record<Inflection, number>>} */
@@ -38,11 +38,14 @@ const TAG_PATTERNS = {
   determiner: /^(W?DT|PDT|PRP\$)/,
   pronoun: /^(PRP|WP|EX|W?DT)/,
   number: /^CD/,
+  interjection: /^UH/,
 };
 
 /** WordNet leaves out grammar words, which are among the most frequent. */
 const GRAMMAR_WORD_FREQUENCY = 100;
 const GRAMMAR_PARTS = ['preposition', 'conjunction', 'determiner', 'pronoun', 'number'];
+const FREQUENT_PHRASE = 3;
+const PHRASE_WORD_BONUS = 30;
 const SET_PHRASE_COST = -150;
 const LOOSE_PHRASE_COST = 150;
 
@@ -57,11 +60,10 @@ export function englishForms({key, capitalized, uses}) {
     const isGrammarWord = GRAMMAR_PARTS.includes(partOfSpeech) && tagRank(key, partOfSpeech) === 0;
     const frequency = use.frequency || (isGrammarWord ? GRAMMAR_WORD_FREQUENCY : listed ? 0.5 : 0.1);
     const baseShare = partOfSpeech === 'verb' ? 0.4 : 0.8;
+    // An adjective that only a gloss attests is never met with -er or -ly.
+    const inflects = partOfSpeech !== 'adjective' || listed || use.frequency > 0;
     /** @type {[string, Inflection | ''][]} */
-    const forms = [
-      [key, ''],
-      ...(partOfSpeech === 'adjective' && frequency < 0.5 ? [] : inflect(key, partOfSpeech)),
-    ];
+    const forms = [[key, ''], ...(inflects ? inflect(key, partOfSpeech) : [])];
     return forms.map(([form, inflection]) => ({
       key: form,
       partOfSpeech,
@@ -101,19 +103,39 @@ function tagCost(form, use) {
  * @param {Use} use
  * @param {boolean} capitalized
  */
-function phraseCost(key, {partOfSpeech, frequency, listed}, capitalized) {
+function phraseCost(key, use, capitalized) {
   const words = key.split(' ');
   if (words.length === 1) {
     return 0;
   }
-  const last = words[words.length - 1];
-  const isLiteral =
-    frequency < GRAMMAR_WORD_FREQUENCY &&
-    (/^(be|have|do)$/.test(words[0]) || /^(home|there|here|it|to)$/.test(last));
-  const isAdverbParticle = PARTICLE.test(last) && !/^(in|on|over|through|around)$/.test(last);
   const isSet =
-    partOfSpeech === 'verb'
-      ? !isLiteral && (isAdverbParticle || frequency >= 3 || (listed && !TAGS[last]?.includes('IN')))
-      : listed || frequency >= 3 || (partOfSpeech === 'noun' && (frequency > 0 || capitalized));
-  return (isSet ? SET_PHRASE_COST : LOOSE_PHRASE_COST) - 30 * words.length;
+    use.isGrammar ||
+    (use.partOfSpeech === 'verb' ? isPhrasalVerb(words, use) : isFixed(words, use, capitalized));
+  return (isSet ? SET_PHRASE_COST : LOOSE_PHRASE_COST) - PHRASE_WORD_BONUS * words.length;
+}
+
+/**
+ * @param {string[]} words
+ * @param {Use} use
+ */
+function isPhrasalVerb(words, {frequency, listed}) {
+  const last = words[words.length - 1];
+  if (/^(be|have|do)$/.test(words[0]) || /^(home|there|here|it|to)$/.test(last)) {
+    return false;
+  }
+  const endsInAdverb = PARTICLE.test(last) && !ALSO_PREPOSITION.test(last);
+  return endsInAdverb || frequency >= FREQUENT_PHRASE || (listed && !TAGS[last]?.includes('IN'));
+}
+
+/**
+ * @param {string[]} words
+ * @param {Use} use
+ * @param {boolean} capitalized
+ */
+function isFixed([first], {partOfSpeech, frequency, listed}, capitalized) {
+  if (partOfSpeech !== 'noun' && partOfSpeech !== 'properNoun') {
+    return listed || frequency >= FREQUENT_PHRASE;
+  }
+  // "The End" is a title, and "the end" only two words.
+  return first !== 'the' && (listed || frequency > 0 || capitalized);
 }

@@ -28,9 +28,7 @@ const withS = word =>
  * @param {string} word
  * @param {'ed' | 'er' | 'est'} suffix
  */
-const withE = (word, suffix) =>
-  word.replace(/e$/, '').replace(/([^aeiou])y$/, (y, before) => (word.endsWith('y') ? `${before}i` : y)) +
-  suffix;
+const withE = (word, suffix) => word.replace(/(?<=[^aeiou])y$/, 'i').replace(/e$/, '') + suffix;
 
 /** "hop" makes "hopped", never "hoped". @type {(word: string, irregular: string[]) => boolean} */
 const doublesItsEnd = (word, irregular) =>

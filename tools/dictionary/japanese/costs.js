@@ -16,7 +16,7 @@ const CORE_BONUS = 30;
 
 /** Far more frequent than the other common words that are written or read like them. */
 const CORE_WORDS = new Set(
-  `為る:する 成る:なる 有る:ある 居る:いる 言う:いう 行く:いく 来る:くる 見る:みる 出来る:できる 持つ:もつ 付く:つく
+  `為る:する 成る:なる 有る:ある 或る:ある 居る:いる 言う:いう 行く:いく 来る:くる 見る:みる 出来る:できる 持つ:もつ 付く:つく
    分かる:わかる 無い:ない 良い:よい 事:こと 物:もの 為:ため 時:とき 所:ところ 他:ほか 方:ほう 間:あいだ`.split(
     /\s+/,
   ),
@@ -51,7 +51,7 @@ export function writtenCosts({pairings, senses}) {
  */
 function inKanji(spelling, pairing, senses) {
   const usualBonus = pairing.common ? 8 : 22;
-  const cost = (isUsuallyKana(senses[0]) ? 5 : 0) - (isCore(pairing) ? 12 : pairing.usual ? usualBonus : 0);
+  const cost = (isUsuallyKana(senses[0]) ? 5 : 0) - (isCore(pairing) ? 20 : pairing.usual ? usualBonus : 0);
   // Signs and compounds drop a noun's last kana: 稼ぎ is 稼 in 出稼.
   const canClip =
     /\p{Script=Han}[いきぎしちびみりえけげせべめれ]$/u.test(spelling) && senses[0].grammar.includes('n');
@@ -74,7 +74,8 @@ function inKana(pairing, senses) {
   if (!common && !sometimesKana && (reading.length > 6 || (reading.length < 3 && !usual))) {
     return [];
   }
-  const unexpectedCost = isCore(pairing) ? 0 : (sometimesKana ? 20 : 60) + (reading.length < 3 ? 30 : 0);
+  const isPlausible = sometimesKana || (common && reading.length > 3);
+  const unexpectedCost = isCore(pairing) ? 0 : (isPlausible ? 25 : 60) + (reading.length < 3 ? 30 : 0);
   const cost = isUsuallyKana(senses[0]) ? (isCore(pairing) ? -CORE_BONUS : 0) : unexpectedCost;
   const inKatakana = reading.length > 1 && (common || usual || sometimesKana);
   return [

@@ -3,12 +3,13 @@
 /** @import {EnglishForm} from '../store.js' */
 /** @import {Token} from './tokens.js' */
 
-/** @typedef {'noun' | 'adjective' | 'adverb' | 'base' | 'thirdPerson' | 'past' | 'participle' | 'ing' | 'conjunction' | 'other'} Slot */
+/** @typedef {'noun' | 'adjective' | 'adverb' | 'base' | 'thirdPerson' | 'past' | 'participle' | 'ing' | 'conjunction' | 'interjection' | 'other'} Slot */
 /** @typedef {[words: Set<string>, costs: Partial<Record<Slot, number>>]} Cue */
 
 const oneOf = (/** @type {string} */ words) => new Set(words.split(' '));
 
 const SENTENCE_START = '^';
+/** Stands for any punctuation. */
 const COMMA = ',';
 const DETERMINERS = 'a an the my your his its our their every no another';
 const PREPOSITIONS = 'of in on at for with by from about into through without between during under';
@@ -17,7 +18,7 @@ const MODALS = "will would can could may might must shall should do does did let
 
 /** @type {Cue[]} */
 const BEFORE = [
-  [oneOf(SENTENCE_START), {thirdPerson: 25, past: 25, conjunction: -10}],
+  [oneOf(SENTENCE_START), {thirdPerson: 25, past: 25, conjunction: -10, interjection: -10}],
   [oneOf(COMMA), {conjunction: -10}],
   [oneOf(DETERMINERS), {base: 50, thirdPerson: 50, past: 40, participle: 20, ing: 20, adverb: 15, other: 30}],
   [oneOf('this that these those some any each many several her two three'), {noun: -10}],
@@ -33,9 +34,10 @@ const BEFORE = [
 
 /** @type {Cue[]} */
 const AFTER = [
+  [oneOf(COMMA), {interjection: -10}],
   [
     oneOf(`${DETERMINERS} me him us them it`),
-    {base: -15, thirdPerson: -15, past: -15, participle: -10, ing: -20, other: -15},
+    {base: -15, thirdPerson: -15, past: -15, participle: -10, ing: -20, conjunction: -15, other: -15},
   ],
   [oneOf('of is are was were has have do does can will'), {noun: -15, conjunction: 35}],
 ];
@@ -58,6 +60,7 @@ const SLOTS = {
   adjective: 'adjective',
   adverb: 'adverb',
   conjunction: 'conjunction',
+  interjection: 'interjection',
 };
 
 /**
@@ -83,7 +86,7 @@ export function contextCost(form, tokens, {first, last}) {
   }
   const {gap, startsSentence} = tokens[start];
   const before = startsSentence ? SENTENCE_START : gap === 'space' ? cueWord(tokens[start - 1]) : COMMA;
-  const next = tokens[last + 1]?.gap === 'space' ? tokens[last + 1].base : '';
+  const next = tokens[last + 1]?.gap === 'space' ? tokens[last + 1].base : COMMA;
   const after = tokens[last].clitic === 'contraction' ? 'is' : next;
   const slot = SLOTS[form.inflection] ?? SLOTS[form.partOfSpeech] ?? 'other';
   const costIn = (/** @type {Cue[]} */ cues, /** @type {string} */ word) =>

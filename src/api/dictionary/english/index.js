@@ -5,11 +5,13 @@
 /** @import {Token} from './tokens.js' */
 import {bestPerEntry} from '../ranking.js';
 import {contextCost} from './context.js';
-import {phrasesAround} from './phrases.js';
+import {ALSO_PREPOSITION, phrasesAround} from './phrases.js';
 import {tokenize} from './tokens.js';
 
 /** @typedef {{form: EnglishForm, phrase: Phrase, cost: number}} Candidate */
 
+const HYPHENATED_COST = -200;
+const DOUBTFUL_SPLIT_COST = 300;
 const LINKING_WORD = /^(and|but|or|so|because|into|again|first|now)$/;
 const OBJECT_PRONOUN = /^(it|them|me|him|her|us|you|this|that|these|those|things|everything)$/;
 
@@ -60,7 +62,7 @@ export async function lookUpEnglish(store, folded, tap) {
  */
 function shapeCost({shape, first, last}, tokens) {
   if (shape === 'hyphenated') {
-    return -200;
+    return HYPHENATED_COST;
   }
   if (shape !== 'split') {
     return 0;
@@ -68,8 +70,8 @@ function shapeCost({shape, first, last}, tokens) {
   // In "put the cup on the table", the particle is really a preposition.
   const aroundPronoun = last - first === 2 && OBJECT_PRONOUN.test(tokens[first + 1].text);
   const endsClause = tokens[last + 1]?.gap !== 'space' || LINKING_WORD.test(tokens[last + 1].text);
-  const mayBePreposition = /^(on|in|over|through|around)$/.test(tokens[last].text) && !endsClause;
-  return (aroundPronoun || endsClause) && !mayBePreposition ? 0 : 300;
+  const mayBePreposition = ALSO_PREPOSITION.test(tokens[last].text) && !endsClause;
+  return (aroundPronoun || endsClause) && !mayBePreposition ? 0 : DOUBTFUL_SPLIT_COST;
 }
 
 /**

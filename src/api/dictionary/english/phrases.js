@@ -5,11 +5,13 @@
  * @typedef {{key: string, first: number, last: number, shape: 'word' | 'hyphenated' | 'phrase' | 'split'}} Phrase
  */
 
-export const MAX_PHRASE_WORDS = 5;
+const MAX_PHRASE_WORDS = 5;
 const MAX_OBJECT_WORDS = 3;
 
 /** Adverbs that make phrasal verbs, and may stand after the object: "break it down". */
 export const PARTICLE = /^(up|down|out|off|away|back|apart|over|together|aside|around|on|in|through)$/;
+
+export const ALSO_PREPOSITION = /^(over|around|on|in|through)$/;
 
 /**
  * @param {Token[]} tokens

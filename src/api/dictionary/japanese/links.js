@@ -32,6 +32,8 @@ function leavingCost(before, after) {
   switch (before) {
     case 'prefix':
       return NOMINAL.has(after) ? 10 : 80;
+    case 'determiner':
+      return NOMINAL.has(after) ? null : 40;
     case 'stem':
       return BREAK.has(after) ? -20 : VERBAL.has(after) || after === 'suffix' ? null : 30;
     case 'interjection':
@@ -66,6 +68,8 @@ function enteringCost(before, after) {
       return NOMINAL.has(before) || before === 'stem' ? -15 : 80;
     case 'doing':
       return before === 'suruNoun' ? -45 : before === 'object' ? -15 : 0;
+    case 'determiner':
+      return startsClause ? -10 : 10 + contentCost(before, after);
     case 'conjunction':
     case 'interjection':
       return startsClause ? 0 : 50;
