@@ -18,3 +18,10 @@ body {
   outline: 2px solid light-dark(#2450c8, #9db8ff);
   outline-offset: 2px;
 }
+
+/* Short Japanese messages break between phrases, not before their last character. */
+h2,
+[role='alert'],
+[role='status'] {
+  word-break: auto-phrase;
+}

@@ -29,7 +29,9 @@ function stateOf(step, episode, activeSteps) {
   if (activeSteps.includes(step)) {
     return 'active';
   }
-  return STEPS.indexOf(step) < STEPS.indexOf(episode.step) ? 'done' : 'pending';
+  // The running job knows a moment before the stored episode does.
+  const earliestUnfinished = activeSteps[0] ?? episode.step;
+  return STEPS.indexOf(step) < STEPS.indexOf(earliestUnfinished) ? 'done' : 'pending';
 }
 
 /** @param {{episode: Episode, activeSteps: Step[]}} props */

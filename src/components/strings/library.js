@@ -36,7 +36,7 @@ export const en = {
 export const ja = {
   title: 'ライブラリ',
   newEpisode: '新しいエピソード',
-  savedWords: '単語帳',
+  savedWords: '保存した単語',
   settings: '設定',
   search: 'タイトルを検索',
   sortBy: '並べ替え',
@@ -52,7 +52,7 @@ export const ja = {
   downloaded: 'ダウンロード済み',
   audioMissing: '音声がありません',
   played: '再生済み',
-  listened: '再生の進み具合',
+  listened: '再生の進行状況',
   minutesLeft: minutes => `残り${minutes}分`,
   optionsFor: title => `「${title}」の操作`,
   rename: '名前を変更',

@@ -25,7 +25,7 @@ export const en = {
 
 /** @type {typeof en} */
 export const ja = {
-  title: '作成の進み具合',
+  title: '作成の進行状況',
   steps: {
     extract: 'テキストの抽出',
     research: 'リサーチ',
@@ -36,7 +36,7 @@ export const ja = {
   states: {done: '完了', active: '進行中', failed: '失敗', pending: '未開始', skipped: 'スキップ'},
   recorded: (done, all) => `${all}件中${done}件`,
   nothingFound: '役立つ情報が見つからなかったため、PDFの内容だけで作成します。',
-  overall: '作成の進み具合',
+  overall: '作成の進行状況',
   waiting: 'ほかのエピソードの完成を待っています。',
   keepOpen: 'この画面を離れても作成は続きます。完成するまでアプリは開いたままにしてください。',
   listenNow: '今すぐ聴く',
