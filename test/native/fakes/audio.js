@@ -27,6 +27,10 @@ class AudioPlayer extends globalThis.expo.SharedObject {
     this.clock = setInterval(() => this.#tick(), TICK_MS);
   }
 
+  get paused() {
+    return !this.playing;
+  }
+
   get playing() {
     return this.playWhenReady && this.state === 'ready';
   }
