@@ -1,11 +1,11 @@
 /** What the model wrote is checked here before any of it is saved or spoken. */
 
-/** @import {Episode, Language} from '../core/types.js' */
+/** @import {Chapter, Episode, Language} from '../core/types.js' */
 import {AppError} from '../core/errors.js';
 import {nominalSeconds} from './length.js';
 
-// Twice the longest turn that is asked for.
-const MAX_LINE_SEC = 36;
+// About twice the longest turn that is asked for.
+const MAX_LINE_SEC = {opening: 20, body: 36, close: 20};
 
 const STAGE_CUES = [
   '(\\w+ )?(laugh(s|ing|ter)|chuckles|sighs|pauses?|smiles|coughs|clears throat|applause|whispers)( \\w+ly)?',
@@ -67,16 +67,17 @@ export function isInLanguage(text, language) {
  * A turn as it will be spoken. One that is far too long keeps only its first sentences.
  * @param {unknown} written
  * @param {Pick<Episode, 'language' | 'demo'>} episode The demo reads the PDF's own sentences, as they are.
+ * @param {Chapter['kind']} kind Of the line's chapter.
  * @returns {{text: string, shortened: boolean}}
  */
-export function checkLine(written, {language, demo}) {
+export function checkLine(written, {language, demo}, kind) {
   const whole = toPlainSpeech(written);
   if (!demo && !isInLanguage(whole, language)) {
     throw new AppError('script-language');
   }
   let text = '';
   for (const sentence of whole.match(SENTENCES) ?? []) {
-    if (nominalSeconds(text + sentence, language) > MAX_LINE_SEC) {
+    if (nominalSeconds(text + sentence, language) > MAX_LINE_SEC[kind]) {
       break;
     }
     text += sentence;

@@ -20,7 +20,7 @@ export function saveTurns(draft, position, {pages = [], hasRoomFor = async () =>
 
   return async ({key, value, siblings}) => {
     if (key === 'text') {
-      const {text, shortened} = checkLine(value, draft.episode);
+      const {text, shortened} = checkLine(value, draft.episode, draft.chapters[position].kind);
       if (!(await hasRoomFor(text))) {
         return 'enough';
       }

@@ -58,26 +58,27 @@ test('a line in another language is refused, except from the demo', () => {
     [german, ENGLISH],
   ];
   for (const [line, episode] of cases) {
-    assert.throws(() => checkLine(line, episode), {code: 'script-language'}, line);
-    assert.equal(checkLine(line, {...episode, demo: true}).text, line);
+    assert.throws(() => checkLine(line, episode, 'body'), {code: 'script-language'}, line);
+    assert.equal(checkLine(line, {...episode, demo: true}, 'body').text, line);
   }
 });
 
 test('a turn that is far too long keeps its first whole sentences', () => {
   const sentence = 'The leaf turns 3.5 parts of light into sugar.';
-  assert.deepEqual(checkLine(`${sentence} `.repeat(110), ENGLISH), {
+  assert.deepEqual(checkLine(`${sentence} `.repeat(110), ENGLISH, 'body'), {
     text: Array(10).fill(sentence).join(' '),
     shortened: true,
   });
   assert.equal(
-    checkLine('葉は光を糖に変える。'.repeat(500), JAPANESE).text,
+    checkLine('葉は光を糖に変える。'.repeat(500), JAPANESE, 'body').text,
     '葉は光を糖に変える。'.repeat(18),
   );
-  assert.deepEqual(checkLine(sentence, ENGLISH), {text: sentence, shortened: false});
+  assert.equal(checkLine('葉は光を糖に変える。'.repeat(500), JAPANESE, 'close').text.length, 100);
+  assert.deepEqual(checkLine(sentence, ENGLISH, 'body'), {text: sentence, shortened: false});
 });
 
 test('a turn with nothing to say, or with no place to cut it, is refused', () => {
   for (const written of ['', '[pause]', '…', null, 7, 'the word '.repeat(500)]) {
-    assert.throws(() => checkLine(written, ENGLISH), {code: 'script-unusable'});
+    assert.throws(() => checkLine(written, ENGLISH, 'body'), {code: 'script-unusable'});
   }
 });
