@@ -10,7 +10,7 @@ import {readNumber} from './japaneseNumbers.js';
 
 /** @typedef {{language: Language, text: string}} Run */
 
-const NUMBER = /\d+(?:,\d{3})*(?:\.\d+)?/g;
+const NUMBER = /\d+(?:,\d{3}(?!\d))*(?:\.\d+)?/g;
 
 const LETTER_NAMES = `エー ビー シー ディー イー エフ ジー エイチ アイ ジェー ケー エル エム
   エヌ オー ピー キュー アール エス ティー ユー ブイ ダブリュー エックス ワイ ゼット`.split(/\s+/);
