@@ -2,7 +2,8 @@
 /** @import {Clock} from '../api/core/playback.js' */
 /** @import {Chapter, LineKey, Script, Segment} from '../api/core/types.js' */
 /** @import {Api, Dispatch, RootState, Thunk} from './thunk.js' */
-import {createSelector, createSlice, lruMemoize} from '@reduxjs/toolkit';
+import {createSelector, createSlice, lruMemoize, original} from '@reduxjs/toolkit';
+import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 import {STOPPED_CLOCK} from '../api/core/playback.js';
 import {lineId, playableSeconds, segmentIndexAt} from '../api/core/timeline.js';
 import {updateSettings} from './settings.js';
@@ -38,7 +39,8 @@ const {reducer, actions} = createSlice({
       state.seekCount += 1;
     },
     scriptChanged(state, /** @type {PayloadAction<Script>} */ {payload}) {
-      state.script = payload;
+      // Lines that did not change keep their identity, so their rows are not drawn again.
+      state.script = copyWithStructuralSharing(original(state)?.script, payload);
     },
   },
 });

@@ -84,11 +84,28 @@ test('auto-scroll follows, yields to the reader, and comes back on request or wi
   await back.click();
   await untilInView(page, CURRENT);
 
-  await scrollByWheel(page, 300);
-  await back.waitFor();
+  // As a scroll bar or a screen reader does it, with no wheel or drag to go by.
+  await page.waitForFunction(() => {
+    document.querySelector('[data-testid=transcript] [tabindex="0"]').scrollBy(0, 40);
+    return document.querySelector('[data-testid=back-to-current]');
+  });
   await page.getByTestId('chapter-1').click();
   await untilInView(page, '[data-testid=segment-2]');
   assert.equal(await back.count(), 0);
+});
+
+test('turning the tablet or changing the text size is not taken for the reader scrolling', async t => {
+  const {page} = await openLesson(site, t, {language: 'ja', lineCount: 60, lineSec: 1, lastPositionSec: 28});
+  for (const scale of [1.5, 0.85]) {
+    await page.getByTestId('text-size').click();
+    await page.getByTestId(`text-size-${scale}`).click();
+    await page.getByTestId('close-dialog').click();
+    for (const viewport of [VIEWPORTS.portrait, VIEWPORTS.narrow, VIEWPORTS.landscape]) {
+      await page.setViewportSize(viewport);
+      await untilInView(page, CURRENT);
+    }
+  }
+  assert.equal(await page.getByTestId('back-to-current').count(), 0);
 });
 
 test('over the last lines the transcript never moves backwards', async t => {
@@ -125,7 +142,7 @@ test('a screen reader meets each line as one run of text, in order, however the 
     .filter(node => !node.ignored)
     .map(node => node.name?.value ?? '');
 
-  const seconds = spoken.flatMap(name => /Go to 0:(\d+)/.exec(name)?.[1] ?? []).map(Number);
+  const seconds = spoken.flatMap(name => /^Host . 0:(\d+)/.exec(name)?.[1] ?? []).map(Number);
   assert.ok(seconds.length > 5);
   assert.deepEqual(
     seconds,

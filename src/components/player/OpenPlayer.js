@@ -6,7 +6,7 @@ import {DictionarySheet} from '../dictionary/DictionarySheet.js';
 import {useAppDispatch, useAppSelector} from '../hooks.js';
 import {makeStyles, useLayout} from '../theme.js';
 import {Screen} from '../ui/Screen.js';
-import {ChapterPanel} from './ChapterPanel.js';
+import {ChapterPanel} from './chapters/ChapterPanel.js';
 import {PlaybackFailure} from './PlaybackFailure.js';
 import {PlayerActions} from './PlayerActions.js';
 import {StatusStrip} from './StatusStrip.js';

@@ -6,7 +6,6 @@ import {useAppNavigation} from '../navigation/routes.js';
 import {useStrings} from '../strings/index.js';
 import {space} from '../theme.js';
 import {Button} from '../ui/Button.js';
-import {ButtonRow} from '../ui/ButtonRow.js';
 import {FailureNotice} from '../ui/Notice.js';
 
 /** @param {{episodeId: string}} props */
@@ -27,9 +26,12 @@ export function PlaybackFailure({episodeId}) {
       <View style={styles.margin}>
         <FailureNotice failure={failure}>
           {failure.code === 'audio-missing' && (
-            <ButtonRow>
-              <Button testID="record-again" label={t.player.recordAgain} onPress={recordAgain} />
-            </ButtonRow>
+            <Button
+              testID="record-again"
+              label={t.player.recordAgain}
+              onPress={recordAgain}
+              style={styles.action}
+            />
           )}
         </FailureNotice>
       </View>
@@ -37,4 +39,7 @@ export function PlaybackFailure({episodeId}) {
   );
 }
 
-const styles = StyleSheet.create({margin: {padding: space.lg}});
+const styles = StyleSheet.create({
+  margin: {padding: space.md},
+  action: {alignSelf: 'flex-start', marginTop: space.xs},
+});

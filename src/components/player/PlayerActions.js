@@ -11,7 +11,7 @@ import {useStrings} from '../strings/index.js';
 import {useLayout} from '../theme.js';
 import {Button} from '../ui/Button.js';
 import {IconButton} from '../ui/IconButton.js';
-import {ChapterList} from './ChapterList.js';
+import {ChapterList} from './chapters/ChapterList.js';
 import {Shortcuts} from './keyboard/Shortcuts';
 import {PlayerDialog} from './PlayerDialog.js';
 import {SourceList} from './sources/SourceList.js';

@@ -13,7 +13,7 @@ export const en = {
   positionOf: (/** @type {string} */ time, /** @type {string} */ total) => `${time} of ${total}`,
   speed: 'Speed',
   textSize: 'Text size',
-  textSizes: {small: 'Small', standard: 'Standard', large: 'Large', largest: 'Largest'},
+  textSizes: {small: 'Small', standard: 'Normal', large: 'Large', largest: 'Largest'},
   aiVoices: 'AI-generated voices',
   demoVoice: 'Demo voice',
   demoNote: 'This is the demo voice. Translation and research need an OpenAI key.',
@@ -25,8 +25,8 @@ export const en = {
 
   transcript: 'Transcript',
   host: (/** @type {string} */ letter) => `Host ${letter}`,
-  goToLine: (/** @type {string} */ time) => `Go to ${time}`,
-  notRecorded: 'Not recorded yet',
+  goToLine: 'go to this line',
+  notRecorded: 'not recorded yet',
   showTranslation: 'Show translation',
   hideTranslation: 'Hide translation',
   backToCurrent: 'Back to current',
@@ -35,7 +35,7 @@ export const en = {
   nextWord: 'Next word',
 
   sources: 'Sources',
-  source: (/** @type {number} */ number, /** @type {string} */ title) => `Source ${number}: ${title}`,
+  source: (/** @type {string} */ site, /** @type {string} */ title) => `Source: ${site}, ${title}`,
   sourcesNote: 'Web pages that this episode draws on, besides your PDF.',
   sourceOffline: 'You’re offline. Connect to the internet to open sources.',
   sourceRefused: 'This source isn’t a web address, so it can’t be opened.',
@@ -90,8 +90,8 @@ export const ja = {
   pages: list => `p. ${list}`,
 
   transcript: 'スクリプト',
-  host: letter => `ホスト${letter}`,
-  goToLine: time => `${time}へ移動`,
+  host: letter => `ホスト ${letter}`,
+  goToLine: 'このセリフへ移動',
   notRecorded: '録音待ち',
   showTranslation: '訳を表示',
   hideTranslation: '訳を隠す',
@@ -101,7 +101,7 @@ export const ja = {
   nextWord: '次の単語',
 
   sources: '出典',
-  source: (number, title) => `出典${number}：${title}`,
+  source: (site, title) => `出典 ${site} ${title}`,
   sourcesNote: 'PDFのほかに、このエピソードが参考にしたウェブページです。',
   sourceOffline: 'オフラインです。出典を開くにはインターネットに接続してください。',
   sourceRefused: 'この出典はウェブのアドレスではないため、開けません。',

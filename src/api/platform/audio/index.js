@@ -25,14 +25,15 @@ const player = createAudioPlayer(null, {updateInterval: 200, keepAudioSessionAct
  * @param {Partial<AudioStatus>} [event]
  */
 function report({error, didJustFinish} = {}) {
-  const {currentTime, duration, playing, isLoaded, isBuffering} = player.currentStatus;
+  const {currentTime, duration, isLoaded, isBuffering} = player.currentStatus;
   const atEnd = currentTime > duration - END_MARGIN_SEC;
   if (error) {
     events.emit({type: 'failed'});
   } else if (didJustFinish && atEnd) {
     events.emit({type: 'ended'});
   } else if (isLoaded && !isBuffering && !atEnd) {
-    events.emit({type: 'status', positionSec: currentTime, playing});
+    // On iOS `playing` lags behind a command, and `paused` does not.
+    events.emit({type: 'status', positionSec: currentTime, playing: !player.paused});
   }
 }
 

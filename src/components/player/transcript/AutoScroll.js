@@ -1,4 +1,5 @@
-/** @import {Scroller} from './scroller.js' */
+/** @import {ViewRef} from './markedText.js' */
+/** @import {Place, Scroller} from './scroller.js' */
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import {useEffect, useState} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
@@ -9,6 +10,7 @@ import {useAppDispatch, useAppSelector} from '../../hooks.js';
 import {useStrings} from '../../strings/index.js';
 import {space} from '../../theme.js';
 import {Button} from '../../ui/Button.js';
+import {gapForLine, gapForWord} from './placement.js';
 
 function useMayAnimate() {
   const [mayAnimate, setMayAnimate] = useState(false);
@@ -21,9 +23,9 @@ function useMayAnimate() {
 /**
  * Keeps the marked word in view, or else the current line. Once the reader scrolls, it lets go until they
  * seek or ask to go back.
- * @param {{scroller: Scroller, scale: number}} props
+ * @param {{scroller: Scroller, view: ViewRef, markedText: ViewRef}} props
  */
-export function AutoScroll({scroller, scale}) {
+export function AutoScroll({scroller, view, markedText}) {
   const t = useStrings();
   const dispatch = useAppDispatch();
   const animated = useMayAnimate();
@@ -40,20 +42,30 @@ export function AutoScroll({scroller, scale}) {
   const lineIndex = isFollowing && !word ? currentIndex : -1;
 
   useEffect(() => {
+    /**
+     * A tablet cannot measure a span, so the word's place is judged from how far into the text it comes.
+     * @param {Place} place
+     */
+    function revealWord(place) {
+      const text = markedText.current?.getBoundingClientRect();
+      const viewTop = view.current?.getBoundingClientRect().top ?? 0;
+      return text ? gapForWord(place, text.top + text.height * shareOfText - viewTop) : 0;
+    }
+
     function show() {
       if (wordIndex !== undefined) {
-        scroller.showWord(wordIndex, shareOfText, animated);
+        scroller.move(wordIndex, revealWord, animated);
       } else if (lineIndex >= 0) {
-        scroller.showLine(lineIndex, animated);
+        scroller.move(lineIndex, gapForLine, animated);
       }
     }
     // The list measures changed rows after this effect.
     let frame = requestAnimationFrame(show);
     const unsubscribe = scroller.subscribe(event => {
+      cancelAnimationFrame(frame);
       if (event === 'readerScrolled') {
         setYieldedAtSeek(seekCount);
       } else {
-        cancelAnimationFrame(frame);
         frame = requestAnimationFrame(show);
       }
     });
@@ -61,7 +73,7 @@ export function AutoScroll({scroller, scale}) {
       cancelAnimationFrame(frame);
       unsubscribe();
     };
-  }, [scroller, animated, wordIndex, shareOfText, lineIndex, seekCount, scale]);
+  }, [scroller, view, markedText, animated, wordIndex, shareOfText, lineIndex, seekCount]);
 
   function goBack() {
     dispatch(lookupClosed());

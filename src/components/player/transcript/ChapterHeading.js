@@ -2,12 +2,13 @@
 /** @import {Heading} from '../../../reducers/player.js' */
 import {View} from 'react-native';
 import {useStrings} from '../../strings/index.js';
-import {makeStyles, space} from '../../theme.js';
+import {makeStyles, space, type} from '../../theme.js';
 import {Text} from '../../ui/Text.js';
 import {chapterTitle} from '../labels.js';
+import {scaled} from './scaled.js';
 
-/** @param {{heading: Heading, language: Language}} props */
-export function ChapterHeading({heading, language}) {
+/** @param {{heading: Heading, language: Language, scale: number}} props */
+export function ChapterHeading({heading, language, scale}) {
   const styles = useStyles();
   const t = useStrings();
   const isBody = heading.kind === 'body';
@@ -21,6 +22,7 @@ export function ChapterHeading({heading, language}) {
       <Text
         headingLevel={2}
         variant="title"
+        style={scaled(type.title, scale)}
         language={isBody ? language : undefined}
         color={heading.startSec === null ? 'faintInk' : 'ink'}
       >

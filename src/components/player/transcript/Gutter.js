@@ -14,11 +14,12 @@ export function Gutter({segment: {index, speaker, startSec}, isCurrent, onPress}
   const styles = useStyles();
   const t = useStrings();
   const time = startSec === null ? null : formatClock(startSec);
+  const name = t.player.host(speaker);
   const host = /** @type {const} */ (`host${speaker}`);
   return (
     <Touchable
       testID={`seek-${index}`}
-      aria-label={`${t.player.host(speaker)}, ${time ? t.player.goToLine(time) : t.player.notRecorded}`}
+      aria-label={time ? `${name} ${time}, ${t.player.goToLine}` : `${name}, ${t.player.notRecorded}`}
       tabIndex={isCurrent ? 0 : -1}
       disabled={!time}
       onPress={onPress}
@@ -31,7 +32,8 @@ export function Gutter({segment: {index, speaker, startSec}, isCurrent, onPress}
       </View>
       {time && (
         <Text variant="tag" color="softInk" maxFontSizeMultiplier={1.2} style={styles.time}>
-          {time}
+          {/* The spaces part it from the letter for voice control. */}
+          {` ${time} `}
         </Text>
       )}
     </Touchable>

@@ -14,7 +14,7 @@ import {useStrings} from '../../strings/index.js';
 import {makeStyles, radius, space, TOUCH_TARGET} from '../../theme.js';
 import {IconButton} from '../../ui/IconButton.js';
 import {Text} from '../../ui/Text.js';
-import {pagesLabel} from '../labels.js';
+import {pagesLabel, siteName} from '../labels.js';
 import {SourceChip} from '../sources/SourceChip.js';
 import {Gutter} from './Gutter.js';
 import {LineText} from './LineText.js';
@@ -50,12 +50,12 @@ export const LineRow = memo(
       run: () => dispatch(translationToggled(segment)),
     };
     const links = sources
-      .map((source, i) => ({
+      .filter(source => segment.sourceIds.includes(source.id))
+      .map(source => ({
         source,
-        label: t.player.source(i + 1, source.title),
+        label: t.player.source(siteName(source.url), source.title),
         run: () => onOpenSource(source),
-      }))
-      .filter(({source}) => segment.sourceIds.includes(source.id));
+      }));
     const lookUp = {label: t.player.lookUpWords, run: () => dispatch(lineLookedUp(segment))};
 
     const margin = (
@@ -83,7 +83,7 @@ export const LineRow = memo(
         {...lineAccessibility({
           language,
           isCurrent,
-          spoken: [segment.speaker, segment.text, isTranslated && segment.translation, pages],
+          spoken: [t.player.host(segment.speaker), segment.text, isTranslated && segment.translation, pages],
           actions: [lookUp, ...(translate ? [translate] : []), ...links],
         })}
         onPress={seek}
@@ -132,13 +132,12 @@ const useStyles = makeStyles(colors => ({
     marginBottom: -space.sm,
   },
   margin: {
-    minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
     paddingRight: space.xs,
   },
-  beside: {width: MARGIN_WIDTH, alignSelf: 'flex-start', marginTop: -6},
+  beside: {width: MARGIN_WIDTH, minHeight: TOUCH_TARGET, alignSelf: 'flex-start', marginTop: -6},
   below: {flexGrow: 1, justifyContent: 'space-between', marginRight: -space.md},
-  pages: {flexShrink: 1, paddingRight: space.xs, textAlign: 'right'},
+  pages: {flexShrink: 1, paddingRight: space.xs, paddingVertical: space.xs, textAlign: 'right'},
 }));

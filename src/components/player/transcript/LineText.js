@@ -7,14 +7,9 @@ import {lineRequested, selectIsTranslated} from '../../../reducers/player.js';
 import {useAppDispatch, useAppSelector} from '../../hooks.js';
 import {makeStyles, radius, space, type} from '../../theme.js';
 import {Text} from '../../ui/Text.js';
-import {ScrollerContext} from './scroller.js';
+import {MarkedTextRef} from './markedText.js';
+import {scaled} from './scaled.js';
 import {TappableText} from './TappableText';
-
-/** @type {(size: {fontSize: number, lineHeight: number}, scale: number) => object} */
-const scaled = ({fontSize, lineHeight}, scale) => ({
-  fontSize: Math.round(fontSize * scale),
-  lineHeight: Math.round(lineHeight * scale),
-});
 
 /**
  * What a host says, with the looked-up word marked and the translation if it was asked for.
@@ -23,7 +18,7 @@ const scaled = ({fontSize, lineHeight}, scale) => ({
 export function LineText({segment, language, scale}) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const scroller = use(ScrollerContext);
+  const markedText = use(MarkedTextRef);
   const {text, translation} = segment;
   const isTranslated = useAppSelector(state => selectIsTranslated(state, segment));
   const word = useAppSelector(state => {
@@ -33,7 +28,7 @@ export function LineText({segment, language, scale}) {
 
   return (
     <>
-      <View collapsable={false} ref={word ? scroller?.markedTextRef : undefined}>
+      <View collapsable={false} ref={word ? markedText : undefined}>
         <TappableText
           testID="line-text"
           variant="reading"

@@ -1,9 +1,8 @@
 /** @import {Segment} from '../../../api/core/types.js' */
 /** @import {SteadyEpisode} from '../steadyEpisode.js' */
 import {FlashList} from '@shopify/flash-list';
-import {memo, useCallback, useMemo, useState} from 'react';
+import {memo, useCallback, useMemo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useStore} from 'react-redux';
 import {lineId} from '../../../api/core/timeline.js';
 import {selectCurrentIndex, selectHeadings, selectScript} from '../../../reducers/player.js';
 import {selectSettings} from '../../../reducers/settings.js';
@@ -17,25 +16,28 @@ import {AutoScroll} from './AutoScroll.js';
 import {ChapterHeading} from './ChapterHeading.js';
 import {transcriptAccessibility} from './lineAccessibility';
 import {LineRow} from './LineRow.js';
-import {createScroller, ScrollerContext} from './scroller.js';
+import {MarkedTextRef} from './markedText.js';
+import {createScroller} from './scroller.js';
 
 // About 70 characters at the standard size, and the gutter and margin around them.
 const TEXT_WIDTH = 620;
 const FRAME_WIDTH = 204;
 
+const KEEP_FIRST = () => true;
+
 export const Transcript = memo(
   /** @param {{episode: SteadyEpisode}} props */
   function Lines({episode: {language, research}}) {
     const t = useStrings();
-    const store = useStore();
     const {compact} = useLayout();
     const {segments, sources} = useAppSelector(selectScript);
     const headings = useAppSelector(selectHeadings);
     const textScale = useAppSelector(state => selectSettings(state).textScale);
     const {openSource, browser} = useSourceLinks(showToast);
     const [scroller] = useState(createScroller);
-    // The list opens at the listener's place, with the line before it for context.
-    const [openingIndex] = useState(() => Math.max(0, selectCurrentIndex(store.getState()) - 1));
+    const view = useRef(null);
+    const markedText = useRef(null);
+    const indexAtOpening = useAppSelector(selectCurrentIndex, KEEP_FIRST);
     const scale = textScale * (compact ? 0.9 : 1);
     const column = useMemo(
       () => [styles.column, compact && styles.compactColumn, {maxWidth: TEXT_WIDTH * scale + FRAME_WIDTH}],
@@ -52,7 +54,7 @@ export const Transcript = memo(
                 <Notice testID="research-found-nothing" text={t.player.researchFoundNothing} />
               </View>
             )}
-            {heading && <ChapterHeading heading={heading} language={language} />}
+            {heading && <ChapterHeading heading={heading} language={language} scale={scale} />}
             <LineRow
               segment={segment}
               language={language}
@@ -69,24 +71,24 @@ export const Transcript = memo(
 
     return (
       <View
-        ref={scroller.viewRef}
+        ref={view}
         testID="transcript"
         {...transcriptAccessibility(segments, t.player.transcript)}
         style={styles.fill}
       >
-        <ScrollerContext value={scroller}>
+        <MarkedTextRef value={markedText}>
           <FlashList
             {...scroller.listProps}
             data={segments}
             keyExtractor={lineId}
             renderItem={renderLine}
-            initialScrollIndex={openingIndex || undefined}
+            initialScrollIndex={indexAtOpening > 1 ? indexAtOpening - 1 : undefined}
             drawDistance={400}
             tabIndex={0}
             contentContainerStyle={styles.content}
           />
-        </ScrollerContext>
-        <AutoScroll scroller={scroller} scale={scale} />
+        </MarkedTextRef>
+        <AutoScroll scroller={scroller} view={view} markedText={markedText} />
         {browser}
       </View>
     );
@@ -99,5 +101,5 @@ const styles = StyleSheet.create({
   content: {paddingBottom: 2 * space.xxxl},
   column: {width: '100%', alignSelf: 'center', paddingHorizontal: space.md},
   compactColumn: {paddingHorizontal: space.xs},
-  note: {paddingTop: space.lg, paddingHorizontal: space.sm},
+  note: {paddingTop: space.md},
 });

@@ -1,163 +1,131 @@
 /** @import {FlashListRef} from '@shopify/flash-list' */
 /** @import {NativeScrollEvent, NativeSyntheticEvent} from 'react-native' */
 /** @import {Segment} from '../../../api/core/types.js' */
-import {createContext} from 'react';
 import {Emitter} from '../../../api/core/emitter.js';
 
-// Shares of the view's height: where a line is brought to, and how far down it may end before it is.
-const RESTING_PLACE = 0.2;
-const LOWEST_PLACE = 0.8;
 const READER_SLACK = 32;
-const WORD_MARGIN = 72;
-// For its first 100 ms, the list keeps pulling itself back to its opening row.
-const OPENING_MS = 150;
+// Longer than a glide goes without a scroll event, and than a new list keeps returning to its opening row.
+const REST_MS = 150;
 
-/** @typedef {import('react').ComponentRef<typeof import('react-native').View> | null} Box */
+/**
+ * Where a line's row is. Its `gap` is the distance from the top of the view to its own.
+ * @typedef {{top: number, gap: number, height: number, viewHeight: number}} Place
+ */
+
+/** @param {Place} place */
+const layoutOf = ({top, height, viewHeight}) => `${top} ${height} ${viewHeight}`;
 
 /**
  * Moves the transcript, and notices when the reader does. A scroll event does not say who caused it, but ours
- * only ever close in on their goal, so one that moves away is the reader's.
+ * only ever close in on their goal, so one that moves away is the reader's. `askAgain` tells that a move was
+ * put off, or undone by a change of layout.
  */
 export function createScroller() {
-  /** @type {Emitter<'laidOut' | 'readerScrolled'>} */
+  /** @type {Emitter<'askAgain' | 'readerScrolled'>} */
   const events = new Emitter();
   /** @type {FlashListRef<Segment> | null} */
   let list = null;
-  /** @type {Box} */
-  let view = null;
-  /** @type {Box} */
-  let markedText = null;
-  let isLoaded = false;
-  let jumpsInFlight = 0;
-  let lastViewSize = '';
-  /**
-   * Relative to a line, since the list shifts every offset as it measures the rows above.
-   * @type {{index: number, gap: number, closest: number} | null}
-   */
+  /** @type {'opening' | 'resting' | 'gliding' | 'jumping'} */
+  let motion = 'opening';
+  let isMovePutOff = true;
+  /** @type {ReturnType<typeof setTimeout> | undefined} */
+  let restTimer;
+  /** @type {{index: number, gap: number, layout: string, closest: number} | null} */
   let goal = null;
 
-  /** @param {number} index */
+  /** @type {(index: number) => Place | null} */
   function measure(index) {
-    const layout = isLoaded && list?.getLayout(index);
-    if (!list || !layout) {
+    const row = list?.getLayout(index);
+    if (!list || !row) {
       return null;
     }
-    const top = layout.y + list.getFirstItemOffset();
+    const top = row.y + list.getFirstItemOffset();
     const gap = top - list.getAbsoluteLastScrollOffset();
-    return {top, gap, height: layout.height, viewHeight: list.getWindowSize().height};
+    return {top, gap, height: row.height, viewHeight: list.getWindowSize().height};
+  }
+
+  /** @param {'askAgain' | 'readerScrolled'} reason */
+  function dropGoal(reason) {
+    goal = null;
+    isMovePutOff = false;
+    events.emit(reason);
+  }
+
+  /** When rows change size the list scrolls by itself, which must not be taken for the reader. */
+  function checkLayout() {
+    const place = goal && motion !== 'jumping' && measure(goal.index);
+    if (place && layoutOf(place) !== goal?.layout) {
+      dropGoal('askAgain');
+    }
+  }
+
+  function rest() {
+    motion = 'resting';
+    isMovePutOff ? dropGoal('askAgain') : checkLayout();
+  }
+
+  function restWhenQuiet() {
+    clearTimeout(restTimer);
+    restTimer = setTimeout(rest, REST_MS);
+  }
+
+  /** @param {NativeSyntheticEvent<NativeScrollEvent>} event */
+  function onScroll({nativeEvent: {contentOffset, contentSize, layoutMeasurement}}) {
+    if (motion === 'gliding') {
+      restWhenQuiet();
+    }
+    checkLayout();
+    const place = goal && motion !== 'jumping' && measure(goal.index);
+    if (goal && place) {
+      const end = contentSize.height - layoutMeasurement.height;
+      const distance = Math.abs(contentOffset.y - Math.max(0, Math.min(place.top - goal.gap, end)));
+      goal.closest = Math.min(goal.closest, distance);
+      if (distance > goal.closest + READER_SLACK) {
+        dropGoal('readerScrolled');
+      }
+    }
   }
 
   /**
-   * Puts a line's top at a distance below the view's.
    * @param {number} index
-   * @param {(place: NonNullable<ReturnType<typeof measure>>) => number} chooseGap
+   * @param {(place: Place) => number} chooseGap
    * @param {boolean} animated
    */
-  async function bring(index, chooseGap, animated) {
-    const place = measure(index);
+  function move(index, chooseGap, animated) {
+    isMovePutOff = motion !== 'resting';
+    const place = !isMovePutOff && measure(index);
     if (!list || !place) {
       return;
     }
     const gap = chooseGap(place);
     const travel = place.gap - gap;
-    goal = {index, gap, closest: Math.abs(travel)};
-    if (Math.abs(travel) < 1) {
-      return;
-    }
-    if (travel > 0 && travel < 1.5 * place.viewHeight) {
+    goal = {index, gap, layout: layoutOf(place), closest: Math.abs(travel)};
+    if (travel <= -1 || travel > 1.5 * place.viewHeight) {
+      // The heights of rows above, or far below, are guesses. Measuring them would throw a glide off course.
+      motion = 'jumping';
+      // A row that was not drawn could not be placed exactly.
+      isMovePutOff = Math.abs(travel) > place.viewHeight;
+      list.scrollToIndex({index, viewOffset: -gap, animated: false}).then(rest);
+    } else if (travel >= 1) {
+      motion = 'gliding';
       list.scrollToOffset({offset: place.top - gap, animated});
-      return;
-    }
-    // The heights of rows above, or far below, are guesses. Measuring them would throw a glide off its course.
-    jumpsInFlight += 1;
-    await list.scrollToIndex({index, viewOffset: -gap, animated: false});
-    jumpsInFlight -= 1;
-    if (Math.abs(travel) > place.viewHeight) {
-      events.emit('laidOut');
-    }
-  }
-
-  /** @param {NativeSyntheticEvent<NativeScrollEvent>} event */
-  function onScroll({
-    nativeEvent: {
-      contentOffset,
-      contentSize,
-      layoutMeasurement: {width, height},
-    },
-  }) {
-    const place = goal && measure(goal.index);
-    const viewSize = `${width} ${height}`;
-    const wasResized = lastViewSize !== '' && lastViewSize !== viewSize;
-    lastViewSize = viewSize;
-    if (!goal || !place || jumpsInFlight > 0 || wasResized) {
-      return;
-    }
-    const reachable = Math.max(0, Math.min(place.top - goal.gap, contentSize.height - height));
-    const distance = Math.abs(contentOffset.y - reachable);
-    goal.closest = Math.min(goal.closest, distance);
-    if (distance > goal.closest + READER_SLACK) {
-      events.emit('readerScrolled');
+      restWhenQuiet();
     }
   }
 
   return {
+    move,
     subscribe: events.subscribe,
-
-    viewRef: (/** @type {Box} */ mounted) => void (view = mounted),
-
-    /** @param {Box} mounted The text of the line that holds the marked word. */
-    markedTextRef(mounted) {
-      markedText = mounted;
-    },
-
     listProps: {
       ref: (/** @type {FlashListRef<Segment> | null} */ mounted) => void (list = mounted),
+      onLoad: restWhenQuiet,
+      onLayout: checkLayout,
+      onCommitLayoutEffect: checkLayout,
       onScroll,
-      onScrollBeginDrag: () => events.emit('readerScrolled'),
-      onLayout: () => events.emit('laidOut'),
-      onLoad: () =>
-        void setTimeout(() => {
-          isLoaded = true;
-          events.emit('laidOut');
-        }, OPENING_MS),
+      onScrollBeginDrag: () => dropGoal('readerScrolled'),
+      onWheel: () => dropGoal('readerScrolled'),
     },
-
-    /**
-     * Text that holds still is easier to read and to tap, so a line that is well in view is left there.
-     * @type {(index: number, animated: boolean) => Promise<void>}
-     */
-    showLine: (index, animated) =>
-      bring(
-        index,
-        ({gap, height, viewHeight}) =>
-          gap >= 0 && gap + height <= viewHeight * LOWEST_PLACE
-            ? gap
-            : Math.max(0, Math.min(viewHeight * RESTING_PLACE, viewHeight - height)),
-        animated,
-      ),
-
-    /**
-     * Moves as little as it can. A tablet cannot measure a span, so the word's place is judged from how far
-     * into the text it comes.
-     * @type {(index: number, shareOfText: number, animated: boolean) => Promise<void>}
-     */
-    showWord: (index, shareOfText, animated) =>
-      bring(
-        index,
-        ({gap, viewHeight}) => {
-          if (!markedText || !view) {
-            return 0;
-          }
-          const text = markedText.getBoundingClientRect();
-          const y = text.top - view.getBoundingClientRect().top + text.height * shareOfText;
-          const margin = Math.min(WORD_MARGIN, viewHeight / 2);
-          return gap + Math.min(Math.max(y, margin), viewHeight - margin) - y;
-        },
-        animated,
-      ),
   };
 }
 
 /** @typedef {ReturnType<typeof createScroller>} Scroller */
-
-export const ScrollerContext = createContext(/** @type {Scroller | null} */ (null));

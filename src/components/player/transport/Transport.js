@@ -1,6 +1,7 @@
 import Repeat1 from 'lucide-react-native/icons/repeat-1';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
+import {useState} from 'react';
 import {View} from 'react-native';
 import {lineRepeated, lineStepped} from '../../../reducers/player.js';
 import {useAppDispatch} from '../../hooks.js';
@@ -10,7 +11,7 @@ import {IconButton} from '../../ui/IconButton.js';
 import {PlayButton} from './PlayButton.js';
 import {ScrubBar} from './ScrubBar.js';
 import {SkipButton} from './SkipButton.js';
-import {SpeedButton} from './SpeedButton.js';
+import {SpeedButton, SpeedDialog} from './Speed.js';
 
 /** @param {{demo: boolean}} props */
 export function Transport({demo}) {
@@ -18,8 +19,10 @@ export function Transport({demo}) {
   const t = useStrings();
   const dispatch = useAppDispatch();
   const {compact, gutter} = useLayout();
+  const [isChoosingSpeed, setIsChoosingSpeed] = useState(false);
 
   const scrubBar = <ScrubBar caption={demo ? t.player.demoVoice : t.player.aiVoices} />;
+  const speed = <SpeedButton boxed={!compact} onPress={() => setIsChoosingSpeed(true)} />;
   const timeButtons = (
     <View style={styles.group}>
       <SkipButton direction={-1} />
@@ -55,11 +58,11 @@ export function Transport({demo}) {
     />
   );
 
-  return compact ? (
+  const bar = compact ? (
     <View style={[styles.bar, styles.stacked]}>
       <View style={{paddingHorizontal: gutter}}>{scrubBar}</View>
       <View style={styles.spread}>
-        <SpeedButton />
+        {speed}
         {previous}
         {timeButtons}
         {next}
@@ -75,8 +78,15 @@ export function Transport({demo}) {
         {repeat}
         {next}
       </View>
-      <SpeedButton />
+      {speed}
     </View>
+  );
+
+  return (
+    <>
+      {bar}
+      {isChoosingSpeed && <SpeedDialog onClose={() => setIsChoosingSpeed(false)} />}
+    </>
   );
 }
 
@@ -90,7 +100,7 @@ const useStyles = makeStyles(colors => ({
     paddingHorizontal: space.sm,
   },
   inline: {flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.md},
-  group: {flexDirection: 'row', alignItems: 'center', gap: space.xs},
+  group: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
   scrub: {flex: 1, marginLeft: space.md, marginRight: space.xl},
   lineButtons: {flexDirection: 'row', borderRadius: radius.md, backgroundColor: colors.well},
 }));

@@ -1,43 +1,23 @@
-/** @import {Language} from '../../api/core/types.js' */
-/** @import {Heading} from '../../reducers/player.js' */
+/** @import {Language} from '../../../api/core/types.js' */
+/** @import {Heading} from '../../../reducers/player.js' */
 import {memo} from 'react';
 import {View} from 'react-native';
-import {lineRequested, selectCurrentSegment, selectHeadings} from '../../reducers/player.js';
-import {useAppDispatch, useAppSelector} from '../hooks.js';
-import {formatClock} from '../strings/format.js';
-import {useStrings} from '../strings/index.js';
-import {makeStyles, radius, space, TOUCH_TARGET} from '../theme.js';
-import {Text} from '../ui/Text.js';
-import {Touchable} from '../ui/Touchable.js';
-import {chapterTitle, pagesLabel} from './labels.js';
+import {lineRequested, selectCurrentSegment} from '../../../reducers/player.js';
+import {useAppDispatch, useAppSelector} from '../../hooks.js';
+import {formatClock} from '../../strings/format.js';
+import {useStrings} from '../../strings/index.js';
+import {makeStyles, radius, space, TOUCH_TARGET} from '../../theme.js';
+import {Text} from '../../ui/Text.js';
+import {Touchable} from '../../ui/Touchable.js';
+import {chapterTitle, pagesLabel} from '../labels.js';
 
-/** @typedef {{language: Language, onChosen?: () => void}} Props */
-
-/** @param {Props} props */
-export function ChapterList(props) {
-  const styles = useStyles();
-  const headings = useAppSelector(selectHeadings);
-  const current = useAppSelector(state => selectCurrentSegment(state)?.chapter);
-  return (
-    <View style={styles.list}>
-      {headings.map(heading => (
-        <ChapterRow
-          key={heading.position}
-          heading={heading}
-          isCurrent={heading.position === current}
-          {...props}
-        />
-      ))}
-    </View>
-  );
-}
-
-const ChapterRow = memo(
-  /** @param {Props & {heading: Heading, isCurrent: boolean}} props */
-  function Row({heading, isCurrent, language, onChosen}) {
+export const ChapterRow = memo(
+  /** @param {{heading: Heading, language: Language, onChosen?: () => void}} props */
+  function Row({heading, language, onChosen}) {
     const styles = useStyles();
     const t = useStrings();
     const dispatch = useAppDispatch();
+    const isCurrent = useAppSelector(state => selectCurrentSegment(state)?.chapter === heading.position);
     const isBody = heading.kind === 'body';
     const pages = isBody ? pagesLabel(t, heading.pages) : '';
 
@@ -73,7 +53,6 @@ const ChapterRow = memo(
 );
 
 const useStyles = makeStyles(colors => ({
-  list: {marginHorizontal: -space.md},
   row: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',

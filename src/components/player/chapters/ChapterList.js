@@ -1,0 +1,19 @@
+/** @import {Language} from '../../../api/core/types.js' */
+import {StyleSheet, View} from 'react-native';
+import {selectHeadings} from '../../../reducers/player.js';
+import {useAppSelector} from '../../hooks.js';
+import {space} from '../../theme.js';
+import {ChapterRow} from './ChapterRow.js';
+
+/** @param {{language: Language, onChosen: () => void}} props */
+export function ChapterList(props) {
+  return (
+    <View style={styles.list}>
+      {useAppSelector(selectHeadings).map(heading => (
+        <ChapterRow key={heading.position} heading={heading} {...props} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({list: {marginHorizontal: -space.md}});

@@ -1,0 +1,41 @@
+/** @import {SteadyEpisode} from '../steadyEpisode.js' */
+import {FlatList, View} from 'react-native';
+import {selectHeadings} from '../../../reducers/player.js';
+import {useAppSelector} from '../../hooks.js';
+import {useStrings} from '../../strings/index.js';
+import {makeStyles, radius, space} from '../../theme.js';
+import {Cover} from '../../ui/Cover.js';
+import {Text} from '../../ui/Text.js';
+import {ChapterRow} from './ChapterRow.js';
+
+/** @param {{episode: SteadyEpisode}} props */
+export function ChapterPanel({episode: {title, language}}) {
+  const styles = useStyles();
+  const t = useStrings();
+  const headings = useAppSelector(selectHeadings);
+  return (
+    <FlatList
+      data={headings}
+      keyExtractor={heading => String(heading.position)}
+      renderItem={({item}) => <ChapterRow heading={item} language={language} />}
+      windowSize={5}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <View style={styles.cover}>
+            <Cover title={title} height={108} />
+          </View>
+          <Text headingLevel={2} variant="heading">
+            {t.player.chapters}
+          </Text>
+        </View>
+      }
+    />
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  content: {padding: space.md},
+  header: {gap: space.xl, padding: space.md, paddingBottom: space.sm},
+  cover: {overflow: 'hidden', borderWidth: 1, borderColor: colors.rule, borderRadius: radius.lg},
+}));
