@@ -1,4 +1,4 @@
-/** @import {PayloadAction} from '@reduxjs/toolkit' */
+/** @import {PayloadAction, UnknownAction} from '@reduxjs/toolkit' */
 /** @import {Failure} from '../api/core/errors.js' */
 /** @import {LineKey, Segment} from '../api/core/types.js' */
 /** @import {Entry, Lookup, SavedKey} from '../api/core/words.js' */
@@ -23,7 +23,8 @@ import {selectSettings} from './settings.js';
 
 /**
  * @typedef {object} LookupState
- * @property {Tap | null} tap The latest. Null while the sheet is closed.
+ * @property {Tap | null} asked The latest tap. An answer to any other is dropped.
+ * @property {Tap | null} tap The one that the sheet is open for. Null while it is closed.
  * @property {(Lookup & {tap: Tap}) | null} answer Stays until the next one comes, so the sheet does not flicker.
  * @property {Failure | null} failure
  * @property {number} chosen Which of the answer's matches is shown.
@@ -34,25 +35,39 @@ import {selectSettings} from './settings.js';
 /** Enough for a flash card. */
 const MAX_SAVED_SENSES = 4;
 
+/** An answer usually comes sooner, and then the sheet is drawn once, already filled. */
+const WAIT_BEFORE_SPINNER_MS = 200;
+
 /** @type {LookupState} */
-const CLOSED = {tap: null, answer: null, failure: null, chosen: 0, saved: [], pausedPlayback: false};
+const CLOSED = {
+  asked: null,
+  tap: null,
+  answer: null,
+  failure: null,
+  chosen: 0,
+  saved: [],
+  pausedPlayback: false,
+};
 
 const {reducer, actions} = createSlice({
   name: 'lookup',
   initialState: CLOSED,
   reducers: {
     tapped(state, /** @type {PayloadAction<{tap: Tap, pausedPlayback: boolean}>} */ {payload}) {
-      state.tap = payload.tap;
-      state.failure = null;
+      state.asked = payload.tap;
       state.pausedPlayback ||= payload.pausedPlayback;
     },
+    answerDelayed: state => ({...state, tap: state.asked, failure: null}),
     answered: (state, /** @type {PayloadAction<Pick<LookupState, 'answer' | 'saved'>>} */ {payload}) => ({
       ...state,
       ...payload,
+      tap: state.asked,
+      failure: null,
       chosen: 0,
     }),
     failed: (state, /** @type {PayloadAction<Failure>} */ {payload}) => ({
       ...state,
+      tap: state.asked,
       answer: null,
       failure: payload,
     }),
@@ -116,24 +131,25 @@ export const wordTapped =
     if (!episode) {
       return;
     }
+    const tap = {chapter, line, text, offset};
     const pausedPlayback = selectSettings(getState()).pauseOnLookup && selectWantsToPlay(getState());
     if (pausedPlayback) {
       dispatch(pauseRequested());
     }
-    const tap = {chapter, line, text, offset};
-    // Asked before the sheet is drawn, so that the two overlap.
-    const asking = Promise.all([
+    dispatch(actions.tapped({tap, pausedPlayback}));
+
+    const unlessStale = (/** @type {UnknownAction} */ action) =>
+      selectLookup(getState()).asked === tap && dispatch(action);
+    const spinner = setTimeout(() => unlessStale(actions.answerDelayed()), WAIT_BEFORE_SPINNER_MS);
+    const outcome = await Promise.all([
       api.dictionary.lookUp(episode.language, text, offset),
       api.savedWords.keysFor(episode.id),
-    ]);
-    dispatch(actions.tapped({tap, pausedPlayback}));
-    const outcome = await asking.then(
+    ]).then(
       ([lookup, saved]) => actions.answered({answer: {...lookup, tap}, saved}),
       error => actions.failed(toFailure(error)),
     );
-    if (selectLookup(getState()).tap === tap) {
-      dispatch(outcome);
-    }
+    clearTimeout(spinner);
+    unlessStale(outcome);
   };
 
 /** @returns {Thunk<void>} */

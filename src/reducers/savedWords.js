@@ -3,39 +3,40 @@
 /** @import {LineKey} from '../api/core/types.js' */
 /** @import {SavedWord} from '../api/core/words.js' */
 /** @import {RootState, Thunk} from './thunk.js' */
-import {createSlice, freeze, original} from '@reduxjs/toolkit';
+import {createSlice, isAnyOf} from '@reduxjs/toolkit';
 import {toFailure} from '../api/core/errors.js';
 import {allEpisodesRemoved, episodeRemoved} from './episodes.js';
 
-/** @typedef {{words: SavedWord[] | null, failure: Failure | null}} SavedWordsState `words` is null until loaded. */
-
 /**
- * Works on the plain list: thousands of words are slow to draft and to freeze one by one.
- * @param {SavedWordsState} draft
- * @param {(word: SavedWord) => boolean} isGone
- * @returns {SavedWordsState}
+ * @typedef {object} SavedWordsState
+ * @property {SavedWord[] | null} words The newest, as far as the list has been scrolled. Null until loaded.
+ * @property {number} total
+ * @property {Failure | null} failure
  */
-const without = (draft, isGone) => ({
-  words: freeze(original(draft)?.words?.filter(word => !isGone(word)) ?? null),
-  failure: draft.failure,
-});
+
+const FIRST_PAGE = 60;
+
+/** @type {SavedWordsState} */
+const NOT_LOADED = {words: null, total: 0, failure: null};
 
 const {reducer, actions} = createSlice({
   name: 'savedWords',
-  initialState: /** @type {SavedWordsState} */ ({words: null, failure: null}),
+  initialState: NOT_LOADED,
   reducers: {
-    loaded: (_, /** @type {PayloadAction<SavedWord[]>} */ {payload}) => ({
-      words: freeze(payload),
+    loaded: (_, /** @type {PayloadAction<{words: SavedWord[], total: number}>} */ {payload}) => ({
+      ...payload,
       failure: null,
     }),
-    loadFailed: (_, /** @type {PayloadAction<Failure>} */ {payload}) => ({words: null, failure: payload}),
-    savedWordRemoved: (state, /** @type {PayloadAction<string>} */ {payload}) =>
-      without(state, ({id}) => id === payload),
+    loadFailed: (_, /** @type {PayloadAction<Failure>} */ {payload}) => ({...NOT_LOADED, failure: payload}),
+    savedWordRemoved(state, /** @type {PayloadAction<string>} */ {payload}) {
+      const index = state.words?.findIndex(({id}) => id === payload) ?? -1;
+      if (index !== -1) {
+        state.words?.splice(index, 1);
+        state.total--;
+      }
+    },
   },
-  extraReducers: builder =>
-    builder
-      .addCase(episodeRemoved, (state, {payload}) => without(state, ({episodeId}) => episodeId === payload))
-      .addCase(allEpisodesRemoved, state => without(state, () => true)),
+  extraReducers: builder => builder.addMatcher(isAnyOf(episodeRemoved, allEpisodesRemoved), () => NOT_LOADED),
 });
 
 export const savedWordsReducer = reducer;
@@ -44,9 +45,22 @@ export const {savedWordRemoved} = actions;
 /** @param {RootState} state */
 export const selectSavedWords = state => state.savedWords;
 
-/** @returns {Thunk} */
-export const loadSavedWords = () => async (dispatch, _, api) => {
-  dispatch(await api.savedWords.list().then(actions.loaded, error => actions.loadFailed(toFailure(error))));
+/** @type {(limit: number) => Thunk} */
+const loadNewest = limit => async (dispatch, _, api) => {
+  const loading = api.savedWords.list(Math.max(limit, FIRST_PAGE));
+  dispatch(await loading.then(actions.loaded, error => actions.loadFailed(toFailure(error))));
+};
+
+/** Reads again as many words as are showing. @returns {Thunk} */
+export const loadSavedWords = () => (dispatch, getState) =>
+  dispatch(loadNewest(selectSavedWords(getState()).words?.length ?? 0));
+
+/** Doubles the list, so that even thousands of words take few reads. @returns {Thunk} */
+export const loadMoreSavedWords = () => async (dispatch, getState) => {
+  const {words, total} = selectSavedWords(getState());
+  if (words && words.length < total) {
+    await dispatch(loadNewest(2 * words.length));
+  }
 };
 
 /** @type {(id: string) => Thunk} */
@@ -56,8 +70,7 @@ export const deleteSavedWord = id => async (dispatch, _, api) => {
 };
 
 /** @returns {Thunk} */
-export const exportSavedWords = () => (_, getState, api) =>
-  api.savedWords.exportToAnki(selectSavedWords(getState()).words ?? []);
+export const exportSavedWords = () => (_, __, api) => api.savedWords.exportToAnki();
 
 /**
  * The line in which a word was saved. An episode that is cancelled and started again has a new script, so

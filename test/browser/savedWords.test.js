@@ -22,6 +22,14 @@ async function openWithWords(t, words, settings) {
 const rowOf = (page, headword) =>
   page.getByTestId('saved-word').filter({has: page.getByLabel(`Delete ${headword}`)});
 
+async function exported(page) {
+  const downloading = page.waitForEvent('download');
+  await page.getByTestId('export-words').click();
+  const download = await downloading;
+  assert.equal(download.suggestedFilename(), 'saved-words.txt');
+  return readFile(await download.path(), 'utf8');
+}
+
 test('a word saved twice is listed once, with its own sentence, and leads back to its line', async t => {
   const page = await openWithWords(t, [{}]);
   await shown(page, 'open-saved-word').click();
@@ -78,6 +86,19 @@ test('a long swipe or the button deletes for good; a short swipe does nothing', 
   assert.equal(await page.getByTestId('export-words').count(), 0);
 });
 
+test('a long list scrolls to its oldest word, and exports whole before that', {timeout: 120_000}, async t => {
+  const page = await openWithWords(
+    t,
+    Array.from({length: 150}, (_, index) => ({headword: `語${index}`})),
+  );
+  await seeText(page, '150 words');
+  assert.equal((await exported(page)).match(/<h1>/g).length, 150);
+  await rowOf(page, '語149').hover();
+  while (!(await rowOf(page, '語0').isVisible())) {
+    await page.mouse.wheel(0, 3000);
+  }
+});
+
 test('a finger can swipe a word away', async t => {
   const page = await openWithWords(t, [{}], {hasTouch: true});
   await rowOf(page, '栄養').hover();
@@ -104,14 +125,7 @@ test('the list and the export follow a renamed episode, and the words go with a 
   await page.getByTestId('saved-words').click();
   await rowOf(page, '栄養').getByText('<b>Leaves</b>').waitFor();
 
-  const downloading = page.waitForEvent('download');
-  await page.getByTestId('export-words').click();
-  const download = await downloading;
-  assert.equal(download.suggestedFilename(), 'saved-words.txt');
-  assert.match(
-    await readFile(await download.path(), 'utf8'),
-    /^#separator:Tab\n[^]*<h1>栄養<.*&#60;b&#62;Leaves/,
-  );
+  assert.match(await exported(page), /^#separator:Tab\n[^]*<h1>栄養<.*&#60;b&#62;Leaves/);
 
   await goBack(page);
   await page.getByTestId('episode-menu').click();

@@ -13,9 +13,23 @@ const table = new Table('savedWords', {json: ['senses']});
  * @param {Library} library
  */
 export function createSavedWords({device}, {sql, episodes}) {
+  /** @param {number} limit -1 for all of them. */
+  const newest = async limit =>
+    (await sql.query('SELECT * FROM savedWords ORDER BY rowid DESC LIMIT ?', [limit])).map(table.read);
+
   return {
-    /** Newest first. */
-    list: async () => (await sql.query('SELECT * FROM savedWords ORDER BY rowid DESC')).map(table.read),
+    /**
+     * The newest words, and how many there are in all.
+     * @param {number} limit
+     * @returns {Promise<{words: SavedWord[], total: number}>}
+     */
+    async list(limit) {
+      const [words, [{total}]] = await Promise.all([
+        newest(limit),
+        sql.query('SELECT count(*) AS total FROM savedWords'),
+      ]);
+      return {words, total};
+    },
 
     /** @param {string} episodeId */
     keysFor: episodeId =>
@@ -49,10 +63,9 @@ export function createSavedWords({device}, {sql, episodes}) {
       return count;
     },
 
-    /** @param {SavedWord[]} words */
-    async exportToAnki(words) {
+    async exportToAnki() {
       const titles = new Map((await episodes.list()).map(({id, title}) => [id, title]));
-      await device.exportText(ANKI_FILE_NAME, toAnkiFile(words, titles));
+      await device.exportText(ANKI_FILE_NAME, toAnkiFile(await newest(-1), titles));
     },
   };
 }

@@ -37,7 +37,9 @@ function OpenSheet({placement, tap}) {
   const colors = useColors();
   const t = useStrings();
   const dispatch = useAppDispatch();
-  const {answer, chosen, failure} = useAppSelector(selectLookup);
+  const answer = useAppSelector(state => selectLookup(state).answer);
+  const chosen = useAppSelector(state => selectLookup(state).chosen);
+  const failure = useAppSelector(state => selectLookup(state).failure);
   const {height, compact} = useLayout();
   const close = useCallback(() => dispatch(lookupClosed()), [dispatch]);
   useBackOut(close);

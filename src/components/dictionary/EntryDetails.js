@@ -1,11 +1,15 @@
 /** @import {Match} from '../../api/core/words.js' */
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
+import {useDeferredValue} from 'react';
 import {View} from 'react-native';
 import {glossLanguage, joinGlosses} from '../../api/core/words.js';
 import {useStrings} from '../strings/index.js';
 import {makeStyles, radius, space} from '../theme.js';
 import {Icon} from '../ui/Icon.js';
 import {Text} from '../ui/Text.js';
+
+/** Some words have dozens of senses. Those below the fold are drawn a moment later. */
+const SENSES_IN_VIEW = 6;
 
 /**
  * How the text inflects an entry, then its senses under their parts of speech.
@@ -15,6 +19,7 @@ export function EntryDetails({match: {entry, inflections, start, end}, text}) {
   const styles = useStyles();
   const t = useStrings().dictionary;
   const {language, headword, spellings, readings, senses} = entry;
+  const drawnCount = useDeferredValue(senses.length, Math.min(senses.length, SENSES_IN_VIEW));
   const labels = senses.map(({partsOfSpeech}) =>
     partsOfSpeech.map(part => t.partsOfSpeech[part]).join(t.listSeparator),
   );
@@ -34,7 +39,7 @@ export function EntryDetails({match: {entry, inflections, start, end}, text}) {
         </View>
       )}
       <View testID="senses" style={styles.senses}>
-        {senses.map(({glosses}, index) => (
+        {senses.slice(0, drawnCount).map(({glosses}, index) => (
           <View key={index}>
             {labels[index] !== labels[index - 1] && (
               <Text variant="tag" color="link" style={[styles.label, index > 0 && styles.laterLabel]}>

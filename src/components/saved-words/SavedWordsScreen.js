@@ -11,6 +11,7 @@ import {
   deleteSavedWord,
   exportSavedWords,
   findSavedLine,
+  loadMoreSavedWords,
   loadSavedWords,
   selectSavedWords,
 } from '../../reducers/savedWords.js';
@@ -33,7 +34,7 @@ export function SavedWordsScreen({navigation}) {
   const {gutter} = useLayout();
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
-  const {words, failure} = useAppSelector(selectSavedWords);
+  const {words, total, failure} = useAppSelector(selectSavedWords);
 
   // On focus, since a word may be saved in a Player that was opened from here.
   const load = useCallback(() => void dispatch(loadSavedWords()), [dispatch]);
@@ -61,7 +62,7 @@ export function SavedWordsScreen({navigation}) {
     [attempt, t],
   );
 
-  const hasWords = words !== null && words.length > 0;
+  const hasWords = words !== null && total > 0;
   return (
     <Screen title={t.savedWords.title} actions={hasWords && <ExportButton />}>
       {failure && (
@@ -73,7 +74,7 @@ export function SavedWordsScreen({navigation}) {
       {!words && !failure && (
         <ActivityIndicator aria-label={t.savedWords.loading} color={colors.softInk} style={styles.loading} />
       )}
-      {words?.length === 0 && (
+      {words && total === 0 && (
         <EmptyState glyph={Bookmark} title={t.savedWords.emptyTitle} text={t.savedWords.emptyText} />
       )}
       {hasWords && (
@@ -81,6 +82,8 @@ export function SavedWordsScreen({navigation}) {
           data={words}
           keyExtractor={word => word.id}
           renderItem={({item}) => <SavedWordRow word={item} onOpen={open} onDelete={remove} />}
+          onEndReached={() => navigation.isFocused() && dispatch(loadMoreSavedWords())}
+          onEndReachedThreshold={2}
           maintainVisibleContentPosition={{disabled: true}}
           ListHeaderComponent={
             <Text
@@ -89,7 +92,7 @@ export function SavedWordsScreen({navigation}) {
               color="softInk"
               style={[styles.count, {paddingHorizontal: gutter}]}
             >
-              {t.savedWords.count(words.length)}
+              {t.savedWords.count(total)}
             </Text>
           }
         />

@@ -19,8 +19,7 @@ const MAX_EXTRA_COST_PER_KANA = 80;
  * @returns {Promise<Lookup>} With offsets in the folded text.
  */
 export async function lookUpJapanese(store, folded, tap) {
-  const from = Math.max(0, tap - CONTEXT_LENGTH);
-  const context = folded.text.slice(from, tap + CONTEXT_LENGTH);
+  const {from, context} = clauseAround(folded.text, tap);
   const inText = (/** @type {Span} */ {start, end}) => ({start: from + start, end: from + end});
 
   const words = wordsUnder(await possibleWords(store, context), context.length, tap - from);
@@ -39,6 +38,17 @@ export async function lookUpJapanese(store, folded, tap) {
       inflections: word.inflections,
     })),
   };
+}
+
+/**
+ * Nothing beyond a comma or a full stop bears on a word.
+ * @param {string} text
+ * @param {number} tap
+ */
+function clauseAround(text, tap) {
+  const before = text.slice(Math.max(0, tap - CONTEXT_LENGTH), tap).replace(/^.*[、。]/s, '');
+  const after = text.slice(tap, tap + CONTEXT_LENGTH).replace(/([、。]).*$/s, '$1');
+  return {from: tap - before.length, context: before + after};
 }
 
 /**
