@@ -107,7 +107,8 @@ export const selectCurrentSegment = state => selectSegments(state)[selectCurrent
  * @typedef {Chapter & {number: number, firstIndex: number, startSec: number | null}} Heading
  */
 
-export const selectHeadings = createSelector([selectScript], ({chapters, segments}) => {
+/** @type {(script: Script) => Heading[]} */
+function headingsOf({chapters, segments}) {
   const firstLines = new Map(
     segments.filter((line, i) => line.chapter !== segments[i - 1]?.chapter).map(line => [line.chapter, line]),
   );
@@ -117,13 +118,12 @@ export const selectHeadings = createSelector([selectScript], ({chapters, segment
     number += chapter.kind === 'body' ? 1 : 0;
     return first ? [{...chapter, number, firstIndex: first.index, startSec: first.startSec}] : [];
   });
-});
+}
 
-/** @type {(state: RootState) => Heading | undefined} */
-export const selectCurrentHeading = state => {
-  const chapter = selectCurrentSegment(state)?.chapter;
-  return selectHeadings(state).find(heading => heading.position === chapter);
-};
+/** Most recorded lines change no heading, and then the same array is given again. */
+export const selectHeadings = createSelector([selectScript], headingsOf, {
+  memoizeOptions: {resultEqualityCheck: (last, next) => copyWithStructuralSharing(last, next) === last},
+});
 
 /** @type {(episodeId: string, options?: {line?: LineKey, autoplay?: boolean}) => Thunk} */
 export const openEpisode = (episodeId, options) => (_, __, api) => api.playback.open(episodeId, options);

@@ -37,7 +37,7 @@ test('the tone that sounds is the highlighted line’s, after every kind of seek
   await expectLine(1);
   await press('chapter-2');
   await expectLine(10);
-  const {width} = await page.getByTestId('scrub').boundingBox();
+  const {width} = await page.getByRole('slider', {name: 'Position'}).boundingBox();
   await page.getByTestId('scrub').click({position: {x: width * 0.76, y: 22}});
   await expectLine(15);
 

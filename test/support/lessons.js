@@ -23,6 +23,16 @@ const TURNS = [
     ja: 'そう考える人は多いのですが、木の重さの大部分は空気から来ています。二酸化炭素が「気孔」という小さな穴から入り、炭素が一つずつ糖に組み込まれていくのです。',
   },
   {en: 'Then where does the oxygen come from?', ja: 'それなら、酸素はどこから出てくるのでしょう。'},
+  {
+    en: 'From water. The leaf uses light to split it, keeps the hydrogen, and lets the oxygen go.',
+    ja: '水からです。葉は光の力で水を分解し、水素を残して酸素を外へ出します。',
+  },
+  {en: 'So the air we breathe is a plant’s leftovers.', ja: '私たちが吸う酸素は、植物の余りものなんですね。'},
+  {
+    en: 'Exactly. The energy is stored in a molecule called ATP, which works like a small rechargeable battery.',
+    ja: 'そのとおりです。エネルギーはATPという分子に蓄えられます。小さな充電池のようなものですね。',
+  },
+  {en: 'And what does the leaf spend that energy on?', ja: 'そのエネルギーは、何に使われるんですか？'},
 ];
 
 const TITLES = [

@@ -17,10 +17,12 @@ async function listeningToFirstOfThree(t) {
   return {episode, dispatch: store.dispatch, select: selector => selector(store.getState())};
 }
 
-test('a newly recorded line leaves the other lines’ objects as they were', async t => {
+test('a newly recorded line leaves the other lines and the headings as they were', async t => {
   const {episode, select} = await listeningToFirstOfThree(t);
   const before = select(player.selectSegments);
+  const headings = select(player.selectHeadings);
   await episode.record(2);
+  assert.equal(select(player.selectHeadings), headings);
   const kept = select(player.selectSegments).map((segment, i) => segment === before[i]);
   assert.deepEqual(kept, [true, true, false]);
 });

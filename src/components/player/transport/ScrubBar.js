@@ -59,7 +59,8 @@ export function ScrubBar({caption}) {
         testID="scrub"
         accessible
         tabIndex={0}
-        role="slider"
+        // iOS makes only this spelling adjustable; a browser reads it as a slider.
+        accessibilityRole="adjustable"
         aria-label={t.player.position}
         aria-valuemin={0}
         aria-valuemax={totalSec}
