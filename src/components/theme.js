@@ -1,4 +1,5 @@
-import {StyleSheet, useColorScheme, useWindowDimensions} from 'react-native';
+import {createContext, useContext} from 'react';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 const light = {
   ground: '#F6F8FB',
@@ -80,7 +81,10 @@ export const type = /** @type {const} */ ({
   tag: {fontSize: 12, lineHeight: 16, fontWeight: '700', letterSpacing: 0.3},
 });
 
-export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
+/** App follows the system once, rather than each of hundreds of components. */
+export const Scheme = createContext(/** @type {'light' | 'dark'} */ ('light'));
+
+export const useScheme = () => useContext(Scheme);
 
 export const useColors = () => ({light, dark})[useScheme()];
 

@@ -63,7 +63,7 @@ export const EpisodeCard = memo(
               <CardStatus episode={episode} />
             </View>
           </Touchable>
-          <CardActions episode={episode} onDelete={() => onDialog({id, step: 'delete'})} />
+          {!isReady && <CardActions episode={episode} onDelete={() => onDialog({id, step: 'delete'})} />}
           <IconButton
             testID="episode-menu"
             glyph={Ellipsis}

@@ -10,6 +10,8 @@ import {EmptyState} from '../ui/EmptyState.js';
 import {CARD_MARGIN, EpisodeCard} from './EpisodeCard.js';
 import {EpisodeDialog} from './EpisodeDialog.js';
 
+// A row of cards beyond the window, which every search and sort must draw too.
+const DRAW_DISTANCE = 100;
 const START_AT_TOP = {disabled: true};
 
 export const EpisodeGrid = memo(
@@ -40,6 +42,8 @@ export const EpisodeGrid = memo(
             ref={list}
             data={ids}
             renderItem={renderCard}
+            keyExtractor={String}
+            drawDistance={DRAW_DISTANCE}
             numColumns={compact ? 1 : wide ? 3 : 2}
             maintainVisibleContentPosition={START_AT_TOP}
             keyboardShouldPersistTaps="handled"

@@ -15,6 +15,7 @@ import {linking} from './linking';
 
 const Stack = /** @type {ReturnType<typeof createStackNavigator<Routes>>} */ (createStackNavigator());
 
+// Covered screens stay attached: in a browser, detaching gives a list's rows no height, and it draws dozens more.
 const SCREEN_OPTIONS = {
   headerShown: false,
   // Without it, a browser lets a long screen grow past the window instead of scrolling inside it.
@@ -43,7 +44,7 @@ export function Navigator() {
       documentTitle={{formatter: () => t.common.appName}}
       onStateChange={() => setOnPlayer(navigation.getCurrentRoute()?.name === 'Player')}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} detachInactiveScreens={false}>
         <Stack.Screen name="Library" component={LibraryScreen} />
         <Stack.Screen name="NewEpisode" component={NewEpisodeScreen} />
         <Stack.Screen name="Progress" component={ProgressScreen} />

@@ -1,8 +1,8 @@
 /** @import {Language} from '../../api/core/types.js' */
 /** @import {ColorName} from '../theme.js' */
-import {Text as NativeText} from 'react-native';
+import {StyleSheet, Text as NativeText} from 'react-native';
 import {useInterfaceLanguage} from '../strings/index.js';
-import {type, useColors} from '../theme.js';
+import {makeStyles, type} from '../theme.js';
 import {languageProps} from './languageProps';
 
 /**
@@ -15,16 +15,22 @@ import {languageProps} from './languageProps';
 
 /** @param {OwnProps & import('react').ComponentProps<typeof NativeText>} props */
 export function Text({variant = 'body', color = 'ink', language, headingLevel, style, ...rest}) {
-  const colors = useColors();
+  const inks = useInks();
   const interfaceLanguage = useInterfaceLanguage();
   const marking = languageProps(language ?? interfaceLanguage);
   const heading = headingLevel && {role: /** @type {const} */ ('heading'), 'aria-level': headingLevel};
   return (
     <NativeText
-      {...marking.props}
+      {...(language && marking.props)}
       {...heading}
       {...rest}
-      style={[type[variant], marking.style, {color: colors[color]}, style]}
+      style={[variants[variant], marking.style, inks[color], style]}
     />
   );
 }
+
+// Registered styles are compiled once in a browser; plain objects are compiled at every render.
+const variants = StyleSheet.create(type);
+const useInks = makeStyles(colors =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, {color}])),
+);
