@@ -47,13 +47,20 @@ test('English is read as text, never as markup, and a year as a year', async () 
   );
 });
 
-/** The pitch of the loudest stretch, by autocorrelation. */
+/** The median pitch of the loud stretches, by autocorrelation. */
 function pitchOf(samples) {
-  const peak = samples.indexOf(samples.reduce((highest, sample) => Math.max(highest, sample)));
-  const stretch = samples.subarray(peak - 300, peak + 900);
-  const likeness = lag => stretch.reduce((sum, sample, at) => sum + sample * (stretch[at + lag] ?? 0), 0);
   const lags = Array.from({length: 280}, (_, index) => 70 + index);
-  return 24_000 / lags.reduce((best, lag) => (likeness(lag) > likeness(best) ? lag : best));
+  const pitches = Array.from({length: samples.length / 1200}, (_, index) =>
+    samples.subarray(index * 1200, (index + 1) * 1200),
+  )
+    .filter(stretch => Math.max(...stretch) > 6000)
+    .map(stretch => {
+      const likeness = lags.map(lag =>
+        stretch.reduce((sum, sample, at) => sum + sample * (stretch[at + lag] ?? 0), 0),
+      );
+      return 24_000 / lags[likeness.indexOf(Math.max(...likeness))];
+    });
+  return pitches.sort((a, b) => a - b)[Math.floor(pitches.length / 2)];
 }
 
 test('the teacher speaks far higher than the learner, in both languages', async () => {

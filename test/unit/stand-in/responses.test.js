@@ -49,8 +49,10 @@ test('a chapter that was cut off after A goes on with a reply', async t => {
 
 test('a plan opens with a short line, and its chapters reach the last page', async t => {
   const {client} = await connect(t);
-  const plan = await answerTo(client, complete(planRequest(anEpisode(), {chapterCount: 2, pages: PAGES})));
+  const request = planRequest(anEpisode(), {chapterCount: 2, pages: PAGES, maxPerLine: {hook: 8}});
+  const plan = await answerTo(client, complete(request));
   assert.equal(sizeOf(plan.opening.hook.text, 'en'), 8);
+  assert.equal(sizeOf(plan.opening.goal.text, 'en'), 35);
   assert.deepEqual(
     plan.chapters.map(({pages}) => pages),
     [[3], [4]],
