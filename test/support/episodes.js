@@ -1,7 +1,12 @@
 import {randomUUID} from 'node:crypto';
 import {DEFAULT_SPEECH_MODEL, DEFAULT_TEXT_MODEL, DEFAULT_VOICES} from '../../src/api/core/models.js';
 
-/** An episode record, ready unless the overrides say otherwise. */
+/** @import {Episode} from '../../src/api/core/types.js' */
+
+/**
+ * An episode record, ready unless the overrides say otherwise.
+ * @type {(overrides?: Partial<Episode>) => Episode}
+ */
 export const anEpisode = overrides => ({
   id: randomUUID(),
   title: 'Photosynthesis',
