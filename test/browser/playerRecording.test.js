@@ -27,7 +27,7 @@ test('it waits for the next line, goes on by itself, and moves to the joined fil
     page
       .getByTestId(`segment-${index}`)
       .getByTestId('line-text')
-      .evaluate(text => text.style.color);
+      .evaluate(text => getComputedStyle(text).color);
   assert.notEqual(await colorOf(1), await colorOf(0));
   assert.equal(await page.getByTestId('seek-1').isDisabled(), true);
   await page.getByTestId('speed').click();

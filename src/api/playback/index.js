@@ -1,5 +1,5 @@
 /** @import {Clock} from '../core/playback.js' */
-/** @import {LineKey, Script} from '../core/types.js' */
+/** @import {LineKey, Script, Segment} from '../core/types.js' */
 /** @import {Library, LibraryEvent} from '../library/index.js' */
 /** @import {Platform} from '../platform/port.js' */
 /** @import {Bookmark} from './bookmark.js' */
@@ -20,8 +20,12 @@ import {Session} from './session.js';
 
 /**
  * The open episode. It has a session and a bookmark once it has been read.
- * @typedef {{id: string, read: Promise<void>, session?: Session, bookmark?: Bookmark}} Slot
+ * @typedef {{id: string, line?: LineKey, read: Promise<void>, session?: Session, bookmark?: Bookmark}} Slot
  */
+
+/** @type {(segments: Segment[], key?: LineKey) => number | null} */
+const startOfLine = (segments, key) =>
+  segments.find(({chapter, line}) => chapter === key?.chapter && line === key.line)?.startSec ?? null;
 
 /**
  * Plays one episode at a time, finished or still being made.
@@ -80,18 +84,22 @@ export function createPlayback({audio, device, files}, library) {
     });
     deck.setRate(rate);
     audio.showOnLockScreen(episode.title);
-    slot.session.seek(episode.lastPositionSec);
+    slot.session.seek(startOfLine(script.segments, slot.line) ?? episode.lastPositionSec);
     if (audioMissing) {
       slot.session.fail('audio-missing');
     }
     events.emit({type: 'scriptChanged', script});
   }
 
-  /** @param {string} id */
-  function start(id) {
+  /** @type {(id: string, line?: LineKey) => Slot} */
+  function start(id, line) {
     close();
     /** @type {Slot} */
-    const slot = {id, read: readEpisode(library, id, opening => slot === current && begin(slot, opening))};
+    const slot = {
+      id,
+      line,
+      read: readEpisode(library, id, opening => slot === current && begin(slot, opening)),
+    };
     slot.read.catch(() => close(id));
     current = slot;
     events.emit({type: 'opened', episodeId: id});
@@ -143,14 +151,14 @@ export function createPlayback({audio, device, files}, library) {
      * @param {{line?: LineKey, autoplay?: boolean}} [options]
      */
     async open(id, {line, autoplay} = {}) {
-      const opened = current?.id === id ? current : start(id);
+      const opened = current?.id === id ? current : start(id, line);
       await opened.read;
       if (opened !== current) {
         return;
       }
-      const segment = opened.session?.segments.find(s => s.chapter === line?.chapter && s.line === line.line);
-      if (segment && segment.startSec !== null) {
-        seek(segment.startSec);
+      const startSec = startOfLine(opened.session?.segments ?? [], line);
+      if (startSec !== null) {
+        seek(startSec);
       }
       if (autoplay) {
         opened.session?.play();

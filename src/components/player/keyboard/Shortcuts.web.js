@@ -30,7 +30,10 @@ function useShortcutKeys() {
         if (shortcut && !pressesControl && !isModified && !target.closest('[aria-modal]')) {
           event.preventDefault();
           event.stopPropagation();
-          dispatch(shortcut.thunk);
+          // Holding Space down would flicker between play and pause.
+          if (!event.repeat || event.key !== ' ') {
+            dispatch(shortcut.thunk);
+          }
         }
       }
 

@@ -1,13 +1,8 @@
-import Repeat1 from 'lucide-react-native/icons/repeat-1';
-import SkipBack from 'lucide-react-native/icons/skip-back';
-import SkipForward from 'lucide-react-native/icons/skip-forward';
 import {useState} from 'react';
 import {View} from 'react-native';
-import {lineRepeated, lineStepped} from '../../../reducers/player.js';
-import {useAppDispatch} from '../../hooks.js';
 import {useStrings} from '../../strings/index.js';
 import {makeStyles, radius, space, useLayout} from '../../theme.js';
-import {IconButton} from '../../ui/IconButton.js';
+import {LineButton} from './LineButton.js';
 import {PlayButton} from './PlayButton.js';
 import {ScrubBar} from './ScrubBar.js';
 import {SkipButton} from './SkipButton.js';
@@ -17,7 +12,6 @@ import {SpeedButton, SpeedDialog} from './Speed.js';
 export function Transport({demo}) {
   const styles = useStyles();
   const t = useStrings();
-  const dispatch = useAppDispatch();
   const {compact, gutter} = useLayout();
   const [isChoosingSpeed, setIsChoosingSpeed] = useState(false);
 
@@ -30,33 +24,9 @@ export function Transport({demo}) {
       <SkipButton direction={1} />
     </View>
   );
-  const previous = (
-    <IconButton
-      testID="previous-line"
-      label={t.player.previousLine}
-      glyph={SkipBack}
-      size={20}
-      onPress={() => dispatch(lineStepped(-1))}
-    />
-  );
-  const repeat = (
-    <IconButton
-      testID="repeat-line"
-      label={t.player.repeatLine}
-      glyph={Repeat1}
-      size={20}
-      onPress={() => dispatch(lineRepeated())}
-    />
-  );
-  const next = (
-    <IconButton
-      testID="next-line"
-      label={t.player.nextLine}
-      glyph={SkipForward}
-      size={20}
-      onPress={() => dispatch(lineStepped(1))}
-    />
-  );
+  const previous = <LineButton way="previous" />;
+  const repeat = <LineButton way="repeat" />;
+  const next = <LineButton way="next" />;
 
   const bar = compact ? (
     <View style={[styles.bar, styles.stacked]}>
