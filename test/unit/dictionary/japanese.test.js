@@ -92,6 +92,12 @@ test('the parts of a compound are offered after it', async () => {
   assert.ok(headwords.length <= 4);
 });
 
+test('rare words that only sound like the text are not offered', async () => {
+  const headwords = (await lookUp('ja', '光を吸収[し]て、反射する。')).map(({entry}) => entry.headword);
+  assert.equal(headwords[0], 'する');
+  assert.ok(!headwords.includes('為手'));
+});
+
 test('a name, a number or a mark has no entry, rather than a wrong one', async () => {
   for (const marked of ['ホテル・コル[テ]シアに泊まる。', '1[6]03年', 'はい[。]', 'xyz[z]yという語']) {
     assert.deepEqual(await lookUp('ja', marked), [], marked);

@@ -11,6 +11,8 @@ import {possibleWords} from './words.js';
 const CONTEXT_LENGTH = 24;
 /** How much worse than the best a reading may be, if it rests on a few kana. Nearly any two of them are some word. */
 const MAX_EXTRA_COST_PER_KANA = 80;
+/** A word costs this much when it is short or uncommon, and written without its usual kanji. */
+const RARE_IN_KANA_COST = 190;
 
 /**
  * @param {Store} store
@@ -56,15 +58,16 @@ function clauseAround(text, tap) {
  * @param {Word} best
  * @param {string} text
  */
-function isWorthOffering({start, end, cost}, best, text) {
+function isWorthOffering({start, end, cost, form}, best, text) {
   const written = text.slice(start, end);
-  if (!best.form && isKana(written) && written.length <= 3) {
-    // The few kana in a name that happen to be a word say nothing about the name.
-    return false;
+  if (cost === best.cost || !isKana(written)) {
+    return true;
   }
-  return (
-    !isKana(written) || written.length > 2 || cost <= best.cost + MAX_EXTRA_COST_PER_KANA * written.length
-  );
+  // The few kana in a name that happen to be a word say nothing about the name.
+  const isPieceOfName = !best.form && written.length <= 3;
+  const isFarFetched = written.length <= 2 && cost > best.cost + MAX_EXTRA_COST_PER_KANA * written.length;
+  const isRare = (/** @type {Word['form']} */ use) => !use || use.cost >= RARE_IN_KANA_COST;
+  return !isPieceOfName && !isFarFetched && (!isRare(form) || isRare(best.form));
 }
 
 /**
