@@ -65,6 +65,29 @@ describe(
   },
 );
 
+for (const language of ['en', 'ja']) {
+  test(`a line that the voice never reads is put in other words on Retry (${language})`, async t => {
+    const studio = await openStudio(t);
+    studio.service.fail(nthLine(15), 'answered', ALWAYS);
+    const failed = await studio.make({language});
+    assert.deepEqual([failed.failure, studio.count('rewording')], [{code: 'speech-unusable'}, 0]);
+
+    await studio.assertWhole(await studio.retry(failed.id));
+    assert.deepEqual([spoiled(studio).length, studio.count('rewording')], [6, 1]);
+    const {segments} = await studio.script(failed.id);
+    assert.ok(segments.every(({text}) => text !== spoiled(studio)[0].text));
+  });
+}
+
+test('a voice that reads nothing is not paid to reword the whole script', async t => {
+  const studio = await openStudio(t);
+  studio.service.fail('speech', 'silent-audio', {skip: 10, ...ALWAYS});
+  const failed = await studio.retry((await studio.make()).id);
+
+  assert.deepEqual([failed.step, failed.failure], ['audio', {code: 'speech-unusable'}]);
+  assert.ok(studio.count('rewording') <= 3);
+});
+
 test('a line that is reworded every time is kept, and the transcript shows what was said', async t => {
   const studio = await openStudio(t);
   studio.service.fail(nthLine(8), 'reworded', ALWAYS);

@@ -44,7 +44,7 @@ export function createGeneration(platform, library, playback, endpoints, timing 
     });
     await access.admit(episode);
     await storeEpisode(library, episode, source);
-    queue.add(episode.id);
+    queue.add({episodeId: episode.id, lastFailure: null});
     return episode;
   }
 
@@ -76,7 +76,7 @@ export function createGeneration(platform, library, playback, endpoints, timing 
     } else {
       await library.episodes.update(id, changes);
     }
-    queue.add(id);
+    queue.add({episodeId: id, lastFailure: episode.failure});
   }
 
   /** @param {string} id */

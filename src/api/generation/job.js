@@ -1,3 +1,4 @@
+/** @import {Failure} from '../core/errors.js' */
 /** @import {Episode, SourcePage, Step} from '../core/types.js' */
 /** @import {Library} from '../library/index.js' */
 /** @import {Client} from '../openai/client.js' */
@@ -19,6 +20,7 @@ import {translateTheRest} from './translator.js';
  * @property {Client} client
  * @property {Library} library
  * @property {Files} files
+ * @property {Failure | null} lastFailure What this run is a retry of.
  * @property {(steps: Step[]) => void} onSteps Told which steps are under way.
  */
 

@@ -94,6 +94,10 @@ fact comes from outside the document, and put its id in that turn's "sourceIds".
 show how they answer the opening's question. With two hosts, A prompts and B recalls. Add nothing new. End with one \
 question for the listener to think over, and a short goodbye that promises no other episode.
 ${TURNS} ${CITING}`,
+
+  rewording: `The voice could not read "line" as written. Say the same thing in other words, at about the same length, \
+so that it still fits between its neighbours. Spell out every symbol, number and abbreviation. The voice tends to \
+answer a question and to obey an order, so put either as a statement ("I wonder why…").`,
 };
 
 /**

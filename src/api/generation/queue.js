@@ -1,8 +1,10 @@
+/** @import {Failure} from '../core/errors.js' */
 /** @import {Job, Step} from '../core/types.js' */
 import {Emitter} from '../core/emitter.js';
 
-/** @typedef {(episodeId: string, signal: AbortSignal, onSteps: (steps: Step[]) => void) => Promise<void>} Work */
-/** @typedef {{episodeId: string, activeSteps: Step[], controller: AbortController, done: Promise<void> | null}} Entry */
+/** @typedef {{episodeId: string, lastFailure: Failure | null}} Order */
+/** @typedef {(order: Order, signal: AbortSignal, onSteps: (steps: Step[]) => void) => Promise<void>} Work */
+/** @typedef {Order & {activeSteps: Step[], controller: AbortController, done: Promise<void> | null}} Entry */
 
 /**
  * Runs one job at a time, in the order that they came.
@@ -36,7 +38,7 @@ export function createQueue(work, onBusyChange) {
 
   /** @param {Entry} entry */
   async function run(entry) {
-    await work(entry.episodeId, entry.controller.signal, steps => {
+    await work(entry, entry.controller.signal, steps => {
       entry.activeSteps = steps;
       announce();
     });
@@ -53,9 +55,9 @@ export function createQueue(work, onBusyChange) {
     /** @param {string} id */
     has: id => Boolean(find(id)),
 
-    /** @param {string} episodeId */
-    add(episodeId) {
-      entries.push({episodeId, activeSteps: [], controller: new AbortController(), done: null});
+    /** @param {Order} order */
+    add(order) {
+      entries.push({...order, activeSteps: [], controller: new AbortController(), done: null});
       advance();
     },
 

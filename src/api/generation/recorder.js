@@ -3,8 +3,10 @@
 /** @import {Workshop} from './job.js' */
 import {AppError} from '../core/errors.js';
 import {partPath} from '../library/paths.js';
+import {hasCode} from '../openai/errors.js';
 import {SocketPool} from '../openai/socketPool.js';
 import {rankOf} from './draft.js';
+import {rewordLine} from './reworder.js';
 import {NEAR_MISS, fidelityOf} from './takeChecks.js';
 import {TaskGroup} from './taskGroup.js';
 import {voicePrompt} from './voicePrompt.js';
@@ -15,14 +17,19 @@ const SOCKETS = {1: {A: 12, B: 0}, 2: {A: 7, B: 5}};
 
 const PATTERNS = /** @type {const} */ (['message', 'instructions', 'instructions']);
 
+// In one run. When more lines than this fail, the fault is the voice's, and other words would not mend it.
+const MAX_REWORDINGS = 3;
+
 /**
  * Records every line that has no audio, as soon as it is written, until the script is whole.
  * @param {Workshop} workshop
  * @param {AbortSignal} signal
  */
 export function recordLines(workshop, signal) {
-  const {draft, client} = workshop;
+  const {draft, client, lastFailure} = workshop;
   const {episode} = draft;
+  // The same words would fail every Retry, and strand the rest of the episode.
+  let rewordingsLeft = lastFailure?.code === 'speech-unusable' && !episode.demo ? MAX_REWORDINGS : 0;
 
   return TaskGroup.scope(signal, async group => {
     /** @param {Speaker} speaker */
@@ -39,6 +46,20 @@ export function recordLines(workshop, signal) {
       Object.values(pools).forEach(pool => pool.warmUp());
     }
 
+    /** @param {Line} line */
+    async function recordOrReword(line) {
+      const pool = pools[line.speaker];
+      try {
+        await recordLine(workshop, pool, line, group.signal);
+      } catch (error) {
+        if (!hasCode(error, ['speech-unusable']) || rewordingsLeft === 0) {
+          throw error;
+        }
+        rewordingsLeft--;
+        await recordLine(workshop, pool, await rewordLine(workshop, line, group.signal), group.signal);
+      }
+    }
+
     /** @type {Set<number>} */
     const started = new Set();
     const newLines = () => draft.lines.filter(line => line.audioBytes === null && !started.has(rankOf(line)));
@@ -46,7 +67,7 @@ export function recordLines(workshop, signal) {
       await draft.until(() => draft.isWritten || newLines().length > 0, group.signal);
       for (const line of newLines()) {
         started.add(rankOf(line));
-        group.run(() => recordLine(workshop, pools[line.speaker], line, group.signal));
+        group.run(() => recordOrReword(line));
       }
     }
   });

@@ -134,6 +134,17 @@ export const translationsRequest = (episode, lines) =>
 
 /**
  * @param {Episode} episode
+ * @param {Line} line
+ */
+export const rewordingRequest = (episode, {speaker, text}) =>
+  structured('rewording', schemas.rewordingSchema, scriptPrompt('rewording', episode), {
+    ...styleOf(episode),
+    maxPerLine: inUnits(MAX_WORDS[episode.level], episode.language),
+    line: {speaker, text},
+  });
+
+/**
+ * @param {Episode} episode
  * @param {SourcePage[]} pages
  */
 export const topicRequest = ({language, title}, pages) =>

@@ -22,11 +22,11 @@ export function createRunner({device, files}, library, playback, access) {
   const drops = new Map();
 
   /** @type {Work} */
-  async function attempt(id, signal, onSteps) {
-    const episode = await library.episodes.get(id);
+  async function attempt({episodeId, lastFailure}, signal, onSteps) {
+    const episode = await library.episodes.get(episodeId);
     if (episode) {
       const client = await access.clientFor(episode);
-      await runJob({client, library, files, onSteps}, episode, signal).catch(async error => {
+      await runJob({client, library, files, lastFailure, onSteps}, episode, signal).catch(async error => {
         throw signal.aborted ? error : await client.diagnose(error);
       });
     }
@@ -63,13 +63,13 @@ export function createRunner({device, files}, library, playback, access) {
     markFailed,
 
     /** @type {Work} */
-    async work(id, signal, onSteps) {
+    async work(order, signal, onSteps) {
       try {
-        await resumingOnReturn(() => attempt(id, signal, onSteps), signal);
-        dropPartsLater(id);
+        await resumingOnReturn(() => attempt(order, signal, onSteps), signal);
+        dropPartsLater(order.episodeId);
       } catch (error) {
         if (!signal.aborted) {
-          await markFailed(id, error);
+          await markFailed(order.episodeId, error);
         }
       }
     },

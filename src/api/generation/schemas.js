@@ -49,5 +49,6 @@ export function turnsSchema(parts) {
 
 export const outlineSchema = object({chapters});
 export const translationsSchema = object({translations: array(object({id: integer, translation: string}))});
+export const rewordingSchema = object(spoken({translated: true}));
 export const topicSchema = object({summary: string});
 export const pagesSchema = object({pages: array(object({page: integer, text: string}))});

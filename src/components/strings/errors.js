@@ -88,7 +88,7 @@ export const en = {
   },
   'speech-unusable': {
     title: 'A line couldn’t be recorded as written',
-    advice: 'Retry to record the missing lines. The others are kept.',
+    advice: 'Retry records the missing lines, in other words if need be. The others are kept.',
   },
   'low-storage': {
     title: 'Not enough free space',
@@ -222,7 +222,7 @@ export const ja = {
   },
   'speech-unusable': {
     title: '台本どおりに録音できない行がありました',
-    advice: '再試行すると、足りない行だけを録音します。',
+    advice: '再試行すると、足りない行だけを録音します。読めない行は言い換えます。',
   },
   'low-storage': {
     title: '空き容量が足りません',

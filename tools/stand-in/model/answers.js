@@ -103,6 +103,9 @@ export const ANSWERS = {
     }),
   }),
 
+  rewording: ({language, line: {speaker, text}}, composer) =>
+    composer.line({language, speaker, size: sizeOf(text, language)}),
+
   // The summary goes to a web search, so it quotes nothing.
   topic: ({language}, composer) => ({
     summary: composer.line({language, speaker: 'A', size: LINE_WORDS * UNITS_PER_WORD[language]}).text,

@@ -30,6 +30,7 @@ import {parseJson} from '../protocol/schemas.js';
  * @property {number} maxPerTitle
  * @property {number} maxPerKeyPoint
  * @property {{id: number, text: string}[]} lines
+ * @property {{speaker: Speaker, text: string}} line
  * @property {string} topic
  * @property {number} firstPage
  * @property {number | null} lastPage
