@@ -93,7 +93,7 @@ describe('a scan that the service reads', {timeout: 120_000}, () => {
     studio.service.fail('pages', 'no-segments');
     const failed = await studio.make({}, scanSource(studio));
 
-    assert.deepEqual([failed.step, failed.failure], ['extract', {code: 'pdf-too-little-text'}]);
+    assert.deepEqual([failed.step, failed.failure], ['extract', {code: 'scan-unreadable'}]);
     assertUploadsDeleted(studio, 1);
   });
 

@@ -3,7 +3,7 @@
  *   | 'pdf-garbled' | 'pdf-empty' | 'pdf-not-pdf' | 'pdf-damaged' | 'pdf-unavailable' | 'pdf-reader-failed'} PdfErrorCode
  * @typedef {'offline' | 'key-missing' | 'key-invalid' | 'quota' | 'rate-limit' | 'daily-limit'
  *   | 'model-unavailable' | 'unreachable' | 'timeout' | 'service-error' | 'rejected' | 'refused'
- *   | 'bad-response' | 'script-unusable' | 'script-language' | 'speech-unusable'} ServiceErrorCode
+ *   | 'bad-response' | 'script-unusable' | 'script-language' | 'speech-unusable' | 'scan-unreadable'} ServiceErrorCode
  * @typedef {'low-storage' | 'storage-full' | 'database-newer' | 'database-corrupt' | 'open-elsewhere'
  *   | 'audio-missing' | 'playback-failed' | 'dictionary-unavailable' | 'interrupted'} DeviceErrorCode
  * @typedef {PdfErrorCode | ServiceErrorCode | DeviceErrorCode | 'unknown'} ErrorCode

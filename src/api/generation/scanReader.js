@@ -80,6 +80,6 @@ export async function readScan({client, library, files}, {id, pageRange}, signal
   if (charsSaved() < MIN_SOURCE_CHARS) {
     // Forgotten, so that a retry reads them again.
     await library.sql.batch([forgetPages(id)]);
-    throw new AppError('pdf-too-little-text');
+    throw new AppError('scan-unreadable');
   }
 }

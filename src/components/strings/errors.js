@@ -90,6 +90,11 @@ export const en = {
     title: 'A line couldn’t be recorded as written',
     advice: 'Retry records the missing lines, in other words if need be. The others are kept.',
   },
+  'scan-unreadable': {
+    title: 'OpenAI found too little text on these pages',
+    advice:
+      'Discard this episode and choose more pages or a clearer scan. Retry uploads the same file again.',
+  },
   'low-storage': {
     title: 'Not enough free space',
     advice: 'Generating needs 200 MB free. Delete some episodes or other files.',
@@ -223,6 +228,11 @@ export const ja = {
   'speech-unusable': {
     title: '台本どおりに録音できない行がありました',
     advice: '再試行すると、足りない行だけを録音します。読めない行は言い換えます。',
+  },
+  'scan-unreadable': {
+    title: 'OpenAIでも十分な文字を読み取れませんでした',
+    advice:
+      'このエピソードを破棄して、ページを増やすか、より鮮明なスキャンを選んでください。再試行すると、同じファイルをもう一度送信します。',
   },
   'low-storage': {
     title: '空き容量が足りません',
