@@ -84,6 +84,9 @@ export const retryEpisode =
   (_, __, api) =>
     api.generation.retry(id, {skipResearch});
 
+/** @type {(id: string) => Thunk<Promise<boolean>>} */
+export const checkScriptWritten = id => (_, __, api) => api.library.scripts.isWritten(id);
+
 /** @type {(id: string) => Thunk<Promise<number>>} */
 export const countSavedWords = id => (_, __, api) => api.savedWords.countFor(id);
 

@@ -80,6 +80,28 @@ test('each failure is told in plain words at its step, and Retry then finishes',
   }
 });
 
+test('when recording fails, the script is ticked only if it was finished', async t => {
+  const page = await site.open(t);
+  const stateOf = (step, state) => page.getByTestId(`step-${step}`).getByLabel(state).waitFor();
+  const close = standIn.hold('close');
+  t.after(close.release);
+  let speech = holdAfterLines(t, 12);
+  standIn.fail('speech', 'quota', {skip: 12, times: Infinity});
+  await startEpisode(page);
+  await seeText(page, /^12 of \d+ segments$/);
+  speech.release();
+  await stateOf('audio', 'Failed');
+  await stateOf('script', 'Not finished');
+
+  close.release();
+  speech = holdAfterLines(t, 0);
+  await press(page, 'Retry from this step');
+  await stateOf('script', 'Done');
+  speech.release();
+  await stateOf('audio', 'Failed');
+  await stateOf('script', 'Done');
+});
+
 test('a failure is told in Japanese, and Discard deletes the episode', async t => {
   const page = await site.open(t, {locale: 'ja-JP'});
   standIn.fail('speech', 'quota', {skip: 3, times: Infinity});

@@ -27,7 +27,7 @@
  * @typedef {object} EpisodeState
  * @property {string} id
  * @property {EpisodeStatus} status
- * @property {Step} step The earliest unfinished step.
+ * @property {Step} step The earliest unfinished step, or the one that failed.
  * @property {number} progress From 0 to 1.
  * @property {Failure | null} failure
  * @property {string} sourceFileName

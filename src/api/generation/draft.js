@@ -2,6 +2,7 @@
 /** @import {PlannedChapter} from '../library/scriptTables.js' */
 /** @import {Sql} from '../platform/sqlite/port.js' */
 import {Emitter} from '../core/emitter.js';
+import {isWritten} from '../library/scripts.js';
 import {chapterTable, lineTable} from '../library/scriptTables.js';
 
 /**
@@ -31,9 +32,8 @@ export class Draft {
     this.sources = sources;
   }
 
-  /** No line will be added. The close is the last chapter to be written. */
   get isWritten() {
-    return this.chapters.some(({kind, complete}) => kind === 'close' && complete);
+    return isWritten(this.chapters);
   }
 
   get bodyChapters() {

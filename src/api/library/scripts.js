@@ -16,6 +16,12 @@ export const toScript = ({chapters, lines, sources}) => ({
   sources,
 });
 
+/**
+ * No line will be added. The close is the last chapter to be written.
+ * @param {Chapter[]} chapters As stored.
+ */
+export const isWritten = chapters => chapters.some(({kind, complete}) => kind === 'close' && complete);
+
 /** @param {Sql} sql */
 export function createScripts(sql) {
   /**
@@ -44,6 +50,9 @@ export function createScripts(sql) {
 
     /** @param {string} episodeId */
     read: async episodeId => toScript(await readStored(episodeId)),
+
+    /** @param {string} episodeId */
+    isWritten: async episodeId => isWritten(await select(chapterTable, episodeId, 'position')),
 
     /** @param {string} episodeId */
     readPages: episodeId => select(pageTable, episodeId, 'page'),

@@ -2,7 +2,10 @@
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
 import X from 'lucide-react-native/icons/x';
+import {useEffect, useState} from 'react';
 import {ActivityIndicator, View} from 'react-native';
+import {checkScriptWritten} from '../../reducers/episodes.js';
+import {useAppDispatch} from '../hooks.js';
 import {useStrings} from '../strings/index.js';
 import {makeStyles, radius, space, useColors} from '../theme.js';
 import {Icon} from '../ui/Icon.js';
@@ -14,12 +17,25 @@ import {Text} from '../ui/Text.js';
 const STEPS = ['extract', 'research', 'script', 'audio', 'save'];
 
 /**
+ * The episode's own step, except that recording can fail, and so be its step, before the script is finished.
+ * @param {Episode} episode
+ * @returns {Step}
+ */
+function useEarliestUnfinished({id, step}) {
+  const dispatch = useAppDispatch();
+  const [scriptWritten, setScriptWritten] = useState(false);
+  useEffect(() => void dispatch(checkScriptWritten(id)).then(setScriptWritten), [dispatch, id, step]);
+  return step === 'audio' && !scriptWritten ? 'script' : step;
+}
+
+/**
  * @param {Step} step
  * @param {Episode} episode
  * @param {Step[]} activeSteps
+ * @param {Step} earliestUnfinished
  * @returns {StepState}
  */
-function stateOf(step, episode, activeSteps) {
+function stateOf(step, episode, activeSteps, earliestUnfinished) {
   if (step === 'research' && episode.research === 'skipped') {
     return 'skipped';
   }
@@ -29,8 +45,6 @@ function stateOf(step, episode, activeSteps) {
   if (activeSteps.includes(step)) {
     return 'active';
   }
-  // The running job knows a moment before the stored episode does.
-  const earliestUnfinished = activeSteps[0] ?? episode.step;
   return STEPS.indexOf(step) < STEPS.indexOf(earliestUnfinished) ? 'done' : 'pending';
 }
 
@@ -38,6 +52,9 @@ function stateOf(step, episode, activeSteps) {
 export function Stepper({episode, activeSteps}) {
   const styles = useStyles();
   const t = useStrings().progress;
+  const storedStep = useEarliestUnfinished(episode);
+  // The running job knows a moment before the stored episode does.
+  const earliestUnfinished = activeSteps[0] ?? storedStep;
   /** @type {Partial<Record<Step, string | false>>} */
   const details = {
     research: episode.research === 'nothing' && t.nothingFound,
@@ -47,7 +64,7 @@ export function Stepper({episode, activeSteps}) {
   return (
     <View role="list">
       {STEPS.filter(step => step !== 'research' || episode.webResearch).map(step => {
-        const state = stateOf(step, episode, activeSteps);
+        const state = stateOf(step, episode, activeSteps, earliestUnfinished);
         return (
           <View
             key={step}
