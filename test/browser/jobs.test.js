@@ -123,6 +123,22 @@ test('failed research can be skipped', async t => {
   assert.equal(await page.getByTestId('source-chip').count(), 0);
 });
 
+test('going on without research holds when the key must be entered first', async t => {
+  const page = await site.open(t);
+  standIn.fail('research', 'server-error', {times: Infinity});
+  await startEpisode(page, {research: true});
+  await page.getByTestId('failure').waitFor();
+  await page.evaluate(() => localStorage.clear());
+  const searches = standIn.callsOf('research').length;
+  standIn.clearFaults();
+
+  await press(page, 'Go on without research');
+  await page.getByTestId('api-key').fill(standIn.key);
+  await press(page, 'Save key');
+  await playerOpens(page);
+  assert.equal(standIn.callsOf('research').length, searches);
+});
+
 test('a cancelled card starts again', async t => {
   const page = await site.open(t);
   const held = holdAfterLines(t, 2);

@@ -26,14 +26,18 @@ export function StoppedActions({episode}) {
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
   const navigation = useAppNavigation();
-  const [refusal, setRefusal] = useState(/** @type {Failure | null} */ (null));
+  const [refusal, setRefusal] = useState(
+    /** @type {{failure: Failure, skipResearch: boolean} | null} */ (null),
+  );
   const [confirming, setConfirming] = useState(false);
   const cancelled = episode.status === 'cancelled';
-  const failure = refusal ?? episode.failure;
+  const failure = refusal?.failure ?? episode.failure;
 
   function retry(skipResearch = false) {
     setRefusal(null);
-    dispatch(retryEpisode({id: episode.id, skipResearch})).catch(error => setRefusal(toFailure(error)));
+    dispatch(retryEpisode({id: episode.id, skipResearch})).catch(error =>
+      setRefusal({failure: toFailure(error), skipResearch}),
+    );
   }
 
   async function discard() {
@@ -72,8 +76,8 @@ export function StoppedActions({episode}) {
         label={cancelled ? t.common.delete : t.progress.discard}
         onPress={discard}
       />
-      {refusal?.code === 'key-missing' && (
-        <KeyDialog onClose={() => setRefusal(null)} onSaved={() => retry()} />
+      {refusal?.failure.code === 'key-missing' && (
+        <KeyDialog onClose={() => setRefusal(null)} onSaved={() => retry(refusal.skipResearch)} />
       )}
       {confirming && <EpisodeDialog id={episode.id} step="delete" onClose={() => setConfirming(false)} />}
     </View>
