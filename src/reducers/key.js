@@ -29,14 +29,16 @@ export const loadKeyStatus =
  * Keeps a key that the service accepts, even if it then objects to the model, which Settings can change.
  * @param {string} key
  * @param {boolean} remember
+ * @param {AbortSignal} signal Aborted during the check, it keeps nothing.
  * @returns {Thunk}
  */
-export const saveKey = (key, remember) => async (dispatch, _, api) => {
+export const saveKey = (key, remember, signal) => async (dispatch, _, api) => {
   await api.generation.checkKey(key).catch(error => {
     if (!(error instanceof AppError && error.code === 'model-unavailable')) {
       throw error;
     }
   });
+  signal.throwIfAborted();
   await api.secrets.writeKey(key, remember);
   await dispatch(loadKeyStatus());
 };

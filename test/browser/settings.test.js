@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 import {test} from 'node:test';
+import {DEFAULT_SPEECH_MODEL, DEFAULT_TEXT_MODEL} from '../../src/api/core/models.js';
 import {
   fillNewEpisode,
   goBack,
@@ -88,6 +89,26 @@ test('a key is checked, kept only on request, and removed', async t => {
   await press(page, 'Remove key');
   await seeText(page, 'Add a key');
   assert.equal(await page.evaluate(() => localStorage.length), 0);
+});
+
+test('Cancel while a key is being checked keeps no key and starts no episode', async t => {
+  const page = await site.open(t, {withKey: false});
+  const check = standIn.hold('model', {times: Infinity});
+  t.after(check.release);
+  await startEpisode(page);
+  await enterKey(page, standIn.key);
+  await check.reached;
+  await press(page, 'Cancel');
+  const answers = [DEFAULT_TEXT_MODEL, DEFAULT_SPEECH_MODEL].map(model =>
+    page.waitForEvent('requestfinished', request => request.url().endsWith(`/models/${model}`)),
+  );
+  check.release();
+  await Promise.all(answers);
+
+  await goBack(page);
+  await page.getByTestId('settings').click();
+  await seeText(page, 'Add a key');
+  await seeText(page, '0 episodes');
 });
 
 test('the first Generate asks for a key, which then goes to the service and nowhere else', async t => {

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {toFailure} from '../../api/core/errors.js';
 import {saveKey, selectKeyStatus} from '../../reducers/key.js';
 import {useAppDispatch, useAppSelector} from '../hooks.js';
@@ -29,21 +29,29 @@ export function KeyDialog({onClose, onSaved}) {
   const [{saving, malformed, failure}, setOutcome] = useState(
     /** @type {{saving?: boolean, malformed?: boolean, failure?: import('../../api/core/errors.js').Failure}} */ ({}),
   );
+  const currentSave = useRef(/** @type {AbortController | null} */ (null));
+  const abandonSave = () => currentSave.current?.abort();
+  useEffect(() => abandonSave, []);
 
   async function save() {
+    abandonSave();
     const key = typed.normalize('NFKC').trim();
     if (!WELL_FORMED.test(key)) {
       setOutcome({malformed: true});
       return;
     }
     setOutcome({saving: true});
+    currentSave.current = new AbortController();
+    const {signal} = currentSave.current;
     try {
-      await dispatch(saveKey(key, remember));
+      await dispatch(saveKey(key, remember, signal));
       showToast(t.key.saved);
       onClose();
       onSaved?.();
     } catch (error) {
-      setOutcome({failure: toFailure(error)});
+      if (!signal.aborted) {
+        setOutcome({failure: toFailure(error)});
+      }
     }
   }
 
