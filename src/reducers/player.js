@@ -2,7 +2,7 @@
 /** @import {Clock} from '../api/core/playback.js' */
 /** @import {Chapter, LineKey, Script, Segment} from '../api/core/types.js' */
 /** @import {Api, Dispatch, RootState, Thunk} from './thunk.js' */
-import {createSelector, createSlice, lruMemoize, original} from '@reduxjs/toolkit';
+import {createSelector, createSlice, freeze, lruMemoize, original} from '@reduxjs/toolkit';
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 import {STOPPED_CLOCK} from '../api/core/playback.js';
 import {lineId, playableSeconds, segmentIndexAt} from '../api/core/timeline.js';
@@ -40,7 +40,8 @@ const {reducer, actions} = createSlice({
     },
     scriptChanged(state, /** @type {PayloadAction<Script>} */ {payload}) {
       // Lines that did not change keep their identity, so their rows are not drawn again.
-      state.script = copyWithStructuralSharing(original(state)?.script, payload);
+      // Frozen at the top, the script is not walked line by line.
+      state.script = freeze(copyWithStructuralSharing(original(state)?.script, payload));
     },
   },
 });

@@ -5,6 +5,7 @@ import {lookupDismissed, selectLookup} from '../../reducers/lookup.js';
 import {DictionarySheet} from '../dictionary/DictionarySheet.js';
 import {useAppDispatch, useAppSelector} from '../hooks.js';
 import {makeStyles, useLayout} from '../theme.js';
+import {Deferred} from '../ui/Deferred.js';
 import {Screen} from '../ui/Screen.js';
 import {ChapterPanel} from './chapters/ChapterPanel.js';
 import {PlaybackFailure} from './PlaybackFailure.js';
@@ -27,7 +28,14 @@ export function OpenPlayer({episode}) {
 
   // Beside the transcript, the dictionary takes the chapters' place, so the tapped word does not move.
   return (
-    <Screen title={episode.title} actions={<PlayerActions episode={episode} />}>
+    <Screen
+      title={episode.title}
+      actions={
+        <Deferred>
+          <PlayerActions episode={episode} />
+        </Deferred>
+      }
+    >
       <Transport demo={episode.demo} />
       <View style={[styles.body, wide && styles.columns]}>
         <View style={styles.reading}>
@@ -35,7 +43,13 @@ export function OpenPlayer({episode}) {
           <Transcript episode={episode} />
         </View>
         <View style={wide && styles.side}>
-          {wide && !isLookingUp && <ChapterPanel episode={episode} />}
+          {wide && (
+            <View style={isLookingUp ? styles.hidden : styles.body}>
+              <Deferred>
+                <ChapterPanel episode={episode} />
+              </Deferred>
+            </View>
+          )}
           <DictionarySheet placement={wide ? 'side' : 'bottom'} />
           {isLookingUp && <WordStepper />}
         </View>
@@ -47,6 +61,7 @@ export function OpenPlayer({episode}) {
 
 const useStyles = makeStyles(colors => ({
   body: {flex: 1},
+  hidden: {display: 'none'},
   columns: {flexDirection: 'row'},
   reading: {flex: 1, backgroundColor: colors.paper},
   side: {width: SIDE_WIDTH, borderLeftWidth: 1, borderColor: colors.rule},

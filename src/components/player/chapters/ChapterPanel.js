@@ -1,4 +1,5 @@
 /** @import {SteadyEpisode} from '../steadyEpisode.js' */
+import {memo} from 'react';
 import {FlatList, View} from 'react-native';
 import {selectHeadings} from '../../../reducers/player.js';
 import {useAppSelector} from '../../hooks.js';
@@ -8,31 +9,33 @@ import {Cover} from '../../ui/Cover.js';
 import {Text} from '../../ui/Text.js';
 import {ChapterRow} from './ChapterRow.js';
 
-/** @param {{episode: SteadyEpisode}} props */
-export function ChapterPanel({episode: {title, language}}) {
-  const styles = useStyles();
-  const t = useStrings();
-  const headings = useAppSelector(selectHeadings);
-  return (
-    <FlatList
-      data={headings}
-      keyExtractor={heading => String(heading.position)}
-      renderItem={({item}) => <ChapterRow heading={item} language={language} />}
-      windowSize={5}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <View style={styles.cover}>
-            <Cover title={title} height={108} />
+export const ChapterPanel = memo(
+  /** @param {{episode: SteadyEpisode}} props */
+  function Panel({episode: {title, language}}) {
+    const styles = useStyles();
+    const t = useStrings();
+    const headings = useAppSelector(selectHeadings);
+    return (
+      <FlatList
+        data={headings}
+        keyExtractor={heading => String(heading.position)}
+        renderItem={({item}) => <ChapterRow heading={item} language={language} />}
+        windowSize={5}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <View style={styles.cover}>
+              <Cover title={title} height={108} />
+            </View>
+            <Text headingLevel={2} variant="heading">
+              {t.player.chapters}
+            </Text>
           </View>
-          <Text headingLevel={2} variant="heading">
-            {t.player.chapters}
-          </Text>
-        </View>
-      }
-    />
-  );
-}
+        }
+      />
+    );
+  },
+);
 
 const useStyles = makeStyles(colors => ({
   content: {padding: space.md},

@@ -1,7 +1,7 @@
 /** @import {Segment} from '../../../api/core/types.js' */
 /** @import {SteadyEpisode} from '../steadyEpisode.js' */
 import {FlashList} from '@shopify/flash-list';
-import {memo, useCallback, useMemo, useRef, useState} from 'react';
+import {memo, useCallback, useDeferredValue, useMemo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {lineId} from '../../../api/core/timeline.js';
 import {selectCurrentIndex, selectHeadings, selectScript} from '../../../reducers/player.js';
@@ -30,8 +30,9 @@ export const Transcript = memo(
   function Lines({episode: {language, research}}) {
     const t = useStrings();
     const {compact} = useLayout();
-    const {segments, sources} = useAppSelector(selectScript);
-    const headings = useAppSelector(selectHeadings);
+    // A job adds lines twice a second. Deferred, they are drawn in slices.
+    const {segments, sources} = useDeferredValue(useAppSelector(selectScript));
+    const headings = useDeferredValue(useAppSelector(selectHeadings));
     const textScale = useAppSelector(state => selectSettings(state).textScale);
     const {openSource, browser} = useSourceLinks(showToast);
     const [scroller] = useState(createScroller);
@@ -83,7 +84,7 @@ export const Transcript = memo(
             keyExtractor={lineId}
             renderItem={renderLine}
             initialScrollIndex={indexAtOpening > 1 ? indexAtOpening - 1 : undefined}
-            drawDistance={400}
+            drawDistance={250}
             tabIndex={0}
             contentContainerStyle={styles.content}
           />
