@@ -2,6 +2,7 @@
 /** @import {Episode} from '../api/core/types.js' */
 /** @import {Api, Dispatch, RootState, Thunk} from './thunk.js' */
 import {createSlice} from '@reduxjs/toolkit';
+import {tidyTitle} from '../api/core/title.js';
 
 /**
  * @typedef {object} EpisodesState
@@ -67,7 +68,8 @@ export const checkAudio = episode => async (dispatch, _, api) => {
 };
 
 /** @type {(id: string, title: string) => Thunk} */
-export const renameEpisode = (id, title) => (_, __, api) => api.library.episodes.update(id, {title});
+export const renameEpisode = (id, title) => (_, __, api) =>
+  api.library.episodes.update(id, {title: tidyTitle(title)});
 
 /** @type {(id: string) => Thunk} */
 export const deleteEpisode = id => (_, __, api) => api.deleteEpisode(id);

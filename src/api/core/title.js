@@ -12,6 +12,14 @@ const CHARACTER = new RegExp(`(?:${FLAG}|[^])${EXTENDERS}(?:\\u200D[^]?${EXTENDE
 export const clipTitle = title => (title.match(CHARACTER) ?? []).slice(0, MAX_TITLE_CHARS).join('');
 
 /**
+ * A title as it is saved: on one line, with single spaces. Pasted text has line breaks and runs of spaces, which
+ * a card hides and a search would trip on. A lone full-width space is the writer's own, and stays.
+ * @param {string} title
+ */
+export const tidyTitle = title =>
+  title.replace(/[\s\p{Cc}]+/gu, gap => (gap === '\u3000' ? gap : ' ')).trim();
+
+/**
  * Never empty: a name such as ".pdf" stays as it is.
  * @param {string} fileName
  */

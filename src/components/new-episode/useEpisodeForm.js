@@ -2,7 +2,7 @@
 import {useState} from 'react';
 import {MIN_SOURCE_CHARS} from '../../api/core/limits.js';
 import {parsePageRange, selectPages} from '../../api/core/pageSelection.js';
-import {titleFromFileName} from '../../api/core/title.js';
+import {tidyTitle, titleFromFileName} from '../../api/core/title.js';
 import {selectUsesDemo} from '../../reducers/key.js';
 import {selectSettings} from '../../reducers/settings.js';
 import {useAppSelector} from '../hooks.js';
@@ -66,7 +66,7 @@ export function useEpisodeForm(pdf) {
     /** What stands in the way of Generate. */
     problem,
     /** @type {EpisodeOptions} */
-    options: {title: title.trim(), language, lengthPreset, level, hosts, webResearch, pageRange},
+    options: {title: tidyTitle(title), language, lengthPreset, level, hosts, webResearch, pageRange},
   };
 }
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {clipTitle, titleFromFileName} from '../../../src/api/core/title.js';
+import {clipTitle, tidyTitle, titleFromFileName} from '../../../src/api/core/title.js';
 
 for (const [fileName, title] of [
   ['Cell biology.pdf', 'Cell biology'],
@@ -42,4 +42,9 @@ test('a title is cut after 80 whole characters', () => {
     ),
     {seed: 1},
   );
+});
+
+test('a saved title is one line with single spaces', () => {
+  assert.equal(tidyTitle(' Cell  biology\r\npart\t2\u00A0b\n'), 'Cell biology part 2 b');
+  assert.equal(tidyTitle('\u3000第1章\u3000火山'), '第1章\u3000火山');
 });
