@@ -1,6 +1,7 @@
 /** @import {Failure} from '../../api/core/errors.js' */
+import {useIsFocused} from '@react-navigation/native';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {View} from 'react-native';
 import {toFailure} from '../../api/core/errors.js';
 import {generateEpisode, selectDraft} from '../../reducers/draft.js';
@@ -26,7 +27,16 @@ export function GenerateBar({form, maxWidth}) {
   const {reading, submitting} = useAppSelector(selectDraft);
   const [refusedProblem, setRefusedProblem] = useState(/** @type {string | null} */ (null));
   const [failure, setFailure] = useState(/** @type {Failure | null} */ (null));
+  const [episodeId, setEpisodeId] = useState(/** @type {string | null} */ (null));
+  const isFocused = useIsFocused();
   const needsKey = failure?.code === 'key-missing';
+
+  // The mini player can cover this screen while the episode is being saved. It then moves on at the return.
+  useEffect(() => {
+    if (episodeId && isFocused) {
+      navigation.replace('Progress', {episodeId});
+    }
+  }, [episodeId, isFocused, navigation]);
 
   async function generate() {
     setFailure(null);
@@ -36,8 +46,8 @@ export function GenerateBar({form, maxWidth}) {
     }
     try {
       const episode = await dispatch(generateEpisode(form.options));
-      if (episode && navigation.isFocused()) {
-        navigation.replace('Progress', {episodeId: episode.id});
+      if (episode) {
+        setEpisodeId(episode.id);
       }
     } catch (error) {
       setFailure(toFailure(error));
