@@ -20,7 +20,7 @@ export const en = {
   emptyPages: (/** @type {number} */ pages) => `${counted(pages, 'page')} in this range had no text.`,
   scanOffer: 'Send the PDF to OpenAI to be read',
   scanOfferHint:
-    'The whole file is uploaded, pictures included, and deleted from OpenAI once it has been read. This costs more and takes longer.',
+    'The whole file is uploaded, pictures included, and deleted from OpenAI once it has been read. This costs more and takes longer. Only the first 120,000 characters are used.',
   language: 'Language',
   length: 'Length',
   level: 'Level',
@@ -61,7 +61,7 @@ export const ja = {
   emptyPages: pages => `この範囲には、テキストのないページが${pages}ページあります。`,
   scanOffer: 'PDFをOpenAIに送って読み取る',
   scanOfferHint:
-    '画像を含むファイル全体をアップロードし、読み取りが終わるとOpenAIから削除します。料金と時間が余分にかかります。',
+    '画像を含むファイル全体をアップロードし、読み取りが終わるとOpenAIから削除します。料金と時間が余分にかかります。使われるのは最初の120,000文字です。',
   language: '言語',
   length: '長さ',
   level: 'レベル',
