@@ -1,4 +1,5 @@
 /** @import {Platform} from './platform/port.js' */
+import pLimit from 'p-limit';
 import {createDictionary} from './dictionary/index.js';
 import {createGeneration} from './generation/index.js';
 import {createLibrary} from './library/index.js';
@@ -31,6 +32,20 @@ export function createApi(platform, endpoints) {
     importer: createImporter(platform),
     dictionary: createDictionary(platform),
     savedWords: createSavedWords(platform, library),
+
+    /**
+     * Tells the bytes that episodes take up: now, and whenever a job moves on or files are removed.
+     * @param {(bytes: number) => void} listener
+     * @returns {() => void} Stops watching.
+     */
+    watchStorage(listener) {
+      const inTurn = pLimit(1);
+      // A folder can go while it is being measured. Its removal then brings the next figure.
+      const measure = () => inTurn(library.storage.bytesUsed).then(listener, () => {});
+      const subscriptions = [generation.subscribe(measure), library.removals.onFinished(measure)];
+      measure();
+      return () => subscriptions.forEach(unsubscribe => unsubscribe());
+    },
 
     /** @param {string} id */
     async deleteEpisode(id) {

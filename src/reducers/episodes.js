@@ -92,8 +92,8 @@ export const checkScriptWritten = id => (_, __, api) => api.library.scripts.isWr
 /** @type {(id: string) => Thunk<Promise<number>>} */
 export const countSavedWords = id => (_, __, api) => api.savedWords.countFor(id);
 
-/** @type {() => Thunk<Promise<number>>} */
-export const measureStorage = () => (_, __, api) => api.library.storage.bytesUsed();
+/** @type {(listener: (bytes: number) => void) => Thunk<() => void>} */
+export const watchStorage = listener => (_, __, api) => api.watchStorage(listener);
 
 /**
  * @param {RootState} state

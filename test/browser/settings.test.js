@@ -3,6 +3,7 @@ import {readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 import {test} from 'node:test';
 import {DEFAULT_SPEECH_MODEL, DEFAULT_TEXT_MODEL} from '../../src/api/core/models.js';
+import {formatBytes} from '../../src/components/strings/format.js';
 import {
   fillNewEpisode,
   goBack,
@@ -12,6 +13,7 @@ import {
   startEpisode,
   storedFiles,
 } from '../support/steps.js';
+import {eventually} from '../support/studio.js';
 import {siteForSuite} from '../support/suite.js';
 
 const site = await siteForSuite({standIn: {shutdownDate: '2027-06-30'}});
@@ -168,6 +170,26 @@ test('the first Generate asks for a key, which then goes to the service and nowh
   }
   origins.delete(''); // The page's own blobs.
   assert.deepEqual([...origins].sort(), [site.url, standIn.url].map(url => new URL(url).host).sort());
+});
+
+test('Storage used follows an episode that finishes while Settings is open', async t => {
+  const page = await site.open(t);
+  const plan = standIn.hold('plan');
+  t.after(plan.release);
+  await startEpisode(page);
+  await plan.reached;
+  await goBack(page);
+  await page.getByTestId('settings').click();
+  await seeText(page, '0 KB');
+
+  plan.release();
+  await page.getByLabel('Downloaded').waitFor({state: 'attached'});
+  // The parts go last, and a listing can fail while they do.
+  const [bytes] = await eventually(async () => {
+    const sizes = Object.values(await storedFiles(page).catch(() => ({})));
+    return sizes.length === 1 && sizes;
+  });
+  await seeText(page, formatBytes(bytes));
 });
 
 test('Delete all episodes asks, then frees their storage', async t => {

@@ -1,5 +1,6 @@
 /** @import {Files} from '../platform/files/port.js' */
 /** @import {Sql, Statement} from '../platform/sqlite/port.js' */
+import {Emitter} from '../core/emitter.js';
 
 /**
  * Files are removed only by name, after the commit that freed them. Nothing sweeps up files that the database
@@ -8,6 +9,9 @@
  * @param {Files} files
  */
 export function createRemovals(sql, files) {
+  /** @type {Emitter<void>} */
+  const finished = new Emitter();
+
   /**
    * Goes in the batch that takes a scheduled path into use.
    * @param {string} path
@@ -19,6 +23,7 @@ export function createRemovals(sql, files) {
   async function finish(path) {
     await files.remove(path);
     await sql.batch([unschedule(path)]);
+    finished.emit();
   }
 
   return {
@@ -31,6 +36,7 @@ export function createRemovals(sql, files) {
 
     unschedule,
     finish,
+    onFinished: finished.subscribe,
 
     /** @param {string} [folder] Leaves what is outside it. */
     async finishAll(folder = '') {

@@ -1,6 +1,6 @@
-import {useCallback, useEffect, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {View} from 'react-native';
-import {deleteAllEpisodes, measureStorage} from '../../reducers/episodes.js';
+import {deleteAllEpisodes, watchStorage} from '../../reducers/episodes.js';
 import {selectEpisodeCount} from '../../reducers/shelf.js';
 import {useAppDispatch, useAppSelector, useAttempt} from '../hooks.js';
 import {formatBytes} from '../strings/format.js';
@@ -21,15 +21,13 @@ export function StorageSection() {
   const [bytes, setBytes] = useState(/** @type {number | null} */ (null));
   const [confirming, setConfirming] = useState(false);
 
-  const measure = useCallback(() => dispatch(measureStorage()).then(setBytes), [dispatch]);
-  useEffect(() => void measure(), [measure]);
+  useEffect(() => dispatch(watchStorage(setBytes)), [dispatch]);
 
   async function deleteAll() {
     setConfirming(false);
     if (await attempt(deleteAllEpisodes())) {
       showToast(t.deletedAll);
     }
-    await measure();
   }
 
   return (
