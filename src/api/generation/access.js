@@ -42,12 +42,6 @@ export function createAccess({device, files, network, secrets}, {serviceUrl, dem
     return connect(baseUrl, key, episode);
   }
 
-  async function requireConnection() {
-    if (!(await device.isOnline())) {
-      throw new AppError('offline');
-    }
-  }
-
   return {
     clientFor,
 
@@ -58,7 +52,9 @@ export function createAccess({device, files, network, secrets}, {serviceUrl, dem
      * @param {Models & {demo: boolean}} episode
      */
     async admit(episode) {
-      await requireConnection();
+      if (!(await device.isOnline())) {
+        throw new AppError('offline');
+      }
       await clientFor(episode);
       if ((await files.freeBytes()) < MIN_FREE_BYTES) {
         throw new AppError('low-storage');
@@ -71,7 +67,10 @@ export function createAccess({device, files, network, secrets}, {serviceUrl, dem
      * @returns {Promise<{shutdownDate: string | null}>} The earlier of the two models' dates.
      */
     async checkKey(key, models) {
-      await requireConnection();
+      if (!(await device.isOnline())) {
+        // The words for `offline` are about generating.
+        throw new AppError('unreachable');
+      }
       const client = connect(serviceUrl, key.trim(), models);
       try {
         const dates = await Promise.all([models.textModel, models.speechModel].map(client.shutdownDateOf));

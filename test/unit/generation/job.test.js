@@ -159,3 +159,11 @@ test("checking a key gives the models' shutdown date, or says what is wrong", as
   await library.settings.update({speechModel: 'gpt-realtime-mini'});
   await assert.rejects(generation.checkKey(service.key), {code: 'model-unavailable'});
 });
+
+test('a key checked while offline could not reach the service, and no call is made', async t => {
+  const {generation, service, platform} = await openStudio(t);
+  platform.device.state.online = false;
+
+  await assert.rejects(generation.checkKey(service.key), {code: 'unreachable'});
+  assert.deepEqual(service.requests, []);
+});
