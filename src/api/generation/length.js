@@ -17,7 +17,7 @@ export const targetSeconds = ({lengthPreset}) => LENGTH_MINUTES[lengthPreset] * 
  * @param {string} text
  * @param {Language} language
  */
-export const countUnits = (text, language) =>
+const countUnits = (text, language) =>
   language === 'en' ? (text.match(/\S+/g)?.length ?? 0) : text.replace(/\s/g, '').length;
 
 /**

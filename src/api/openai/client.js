@@ -2,6 +2,7 @@
 /** @import {FieldHandler, TextRequest} from './responses.js' */
 /** @import {VoiceSetup} from './speechRequests.js' */
 /** @import {Timing} from './timing.js' */
+import {isWellFormedKey} from '../core/apiKey.js';
 import {AppError} from '../core/errors.js';
 import {DEFAULT_VOICES} from '../core/models.js';
 import {hasCode} from './errors.js';
@@ -31,8 +32,8 @@ const ERRAND_MS = 10_000;
  * @param {Connection} connection
  */
 export function createClient(connection) {
-  // Any other character cannot go in a header or a subprotocol, and the platform's error would quote the key.
-  if (!/^[\w.-]+$/.test(connection.key)) {
+  // The platform's own error would quote the key.
+  if (!isWellFormedKey(connection.key)) {
     throw new AppError('key-invalid');
   }
   const {network, timing} = connection;

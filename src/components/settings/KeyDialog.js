@@ -1,4 +1,5 @@
 import {useEffect, useRef, useState} from 'react';
+import {isWellFormedKey} from '../../api/core/apiKey.js';
 import {toFailure} from '../../api/core/errors.js';
 import {saveKey, selectKeyStatus} from '../../reducers/key.js';
 import {useAppDispatch, useAppSelector} from '../hooks.js';
@@ -12,9 +13,6 @@ import {FailureNotice} from '../ui/Notice.js';
 import {Text} from '../ui/Text.js';
 import {showToast} from '../ui/Toasts.js';
 import {Toggle} from '../ui/Toggle.js';
-
-// A browser sends the key as a WebSocket subprotocol, which allows little else.
-const WELL_FORMED = /^[\w-]+$/;
 
 /**
  * Takes a key, checks it with the service, and keeps it.
@@ -36,7 +34,7 @@ export function KeyDialog({onClose, onSaved}) {
   async function save() {
     abandonSave();
     const key = typed.normalize('NFKC').trim();
-    if (!WELL_FORMED.test(key)) {
+    if (!isWellFormedKey(key)) {
       setOutcome({malformed: true});
       return;
     }
