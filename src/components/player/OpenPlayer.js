@@ -28,14 +28,7 @@ export function OpenPlayer({episode}) {
 
   // Beside the transcript, the dictionary takes the chapters' place, so the tapped word does not move.
   return (
-    <Screen
-      title={episode.title}
-      actions={
-        <Deferred>
-          <PlayerActions episode={episode} />
-        </Deferred>
-      }
-    >
+    <Screen title={episode.title} actions={<PlayerActions episode={episode} />}>
       <Transport demo={episode.demo} />
       <View style={[styles.body, wide && styles.columns]}>
         <View style={styles.reading}>
