@@ -19,7 +19,7 @@ import {
 import {savedWordRemoved} from './savedWords.js';
 import {selectSettings} from './settings.js';
 
-/** @typedef {LineKey & {text: string, offset: number}} Tap */
+/** @typedef {LineKey & Pick<Segment, 'text' | 'translation'> & {offset: number}} Tap */
 
 /**
  * @typedef {object} LookupState
@@ -121,17 +121,17 @@ export const selectMarkedWord = createSelector([selectAnswer, selectMatch], (ans
 });
 
 /**
- * @param {{segment: Pick<Segment, 'chapter' | 'line' | 'text'>, offset: number}} place
+ * @param {{segment: Pick<Segment, 'chapter' | 'line' | 'text' | 'translation'>, offset: number}} place
  * @returns {Thunk}
  */
 export const wordTapped =
-  ({segment: {chapter, line, text}, offset}) =>
+  ({segment: {chapter, line, text, translation}, offset}) =>
   async (dispatch, getState, api) => {
     const episode = selectEpisode(getState(), selectOpenEpisodeId(getState()) ?? '');
     if (!episode) {
       return;
     }
-    const tap = {chapter, line, text, offset};
+    const tap = {chapter, line, text, translation, offset};
     const pausedPlayback = selectSettings(getState()).pauseOnLookup && selectWantsToPlay(getState());
     if (pausedPlayback) {
       dispatch(pauseRequested());
@@ -142,7 +142,7 @@ export const wordTapped =
       selectLookup(getState()).asked === tap && dispatch(action);
     const spinner = setTimeout(() => unlessStale(actions.answerDelayed()), WAIT_BEFORE_SPINNER_MS);
     const outcome = await Promise.all([
-      api.dictionary.lookUp(episode.language, text, offset),
+      api.dictionary.lookUp(episode.language, text, offset, translation),
       api.savedWords.keysFor(episode.id),
     ]).then(
       ([lookup, saved]) => actions.answered({answer: {...lookup, tap}, saved}),

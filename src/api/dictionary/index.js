@@ -5,6 +5,7 @@
 import {AppError} from '../core/errors.js';
 import {lookUpEnglish} from './english/index.js';
 import {FoldedText} from './fold.js';
+import {withUsedMeaningFirst} from './hint.js';
 import {JAPANESE_LETTER} from './japanese/script.js';
 import {lookUpJapanese} from './japanese/index.js';
 import {createStore} from './store.js';
@@ -29,9 +30,10 @@ export function createDictionary({dictionary: file}) {
      * @param {Language} language
      * @param {string} text
      * @param {number} offset
+     * @param {string | null} [translation] Of the text. The meaning that it uses comes first.
      * @returns {Promise<Lookup>}
      */
-    async lookUp(language, text, offset) {
+    async lookUp(language, text, offset, translation) {
       const store = await open();
       const folded = new FoldedText(text);
       const tap = folded.offsetOf(offset);
@@ -45,7 +47,11 @@ export function createDictionary({dictionary: file}) {
       }
       return {
         word: folded.originOf(found.word),
-        matches: found.matches.map(match => ({...match, ...folded.originOf(match)})),
+        matches: found.matches.map(match => ({
+          ...match,
+          ...folded.originOf(match),
+          entry: translation ? withUsedMeaningFirst(match.entry, translation) : match.entry,
+        })),
       };
     },
   };

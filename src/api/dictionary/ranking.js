@@ -1,12 +1,13 @@
 /** The entry shown, and those offered beside it. */
-const MAX_MATCHES = 4;
+export const MAX_MATCHES = 4;
 
 /**
  * Cheapest first, and each entry once.
  * @template {{cost: number, form: {entryId: number}}} Candidate
  * @param {Candidate[]} candidates
+ * @param {number} [limit]
  */
-export function bestPerEntry(candidates) {
+export function bestPerEntry(candidates, limit = MAX_MATCHES) {
   /** @type {Map<number, Candidate>} */
   const best = new Map();
   for (const candidate of [...candidates].sort((a, b) => a.cost - b.cost)) {
@@ -14,5 +15,5 @@ export function bestPerEntry(candidates) {
       best.set(candidate.form.entryId, candidate);
     }
   }
-  return [...best.values()].slice(0, MAX_MATCHES);
+  return [...best.values()].slice(0, limit);
 }

@@ -85,6 +85,9 @@ test('the main meaning comes first, in the form that the part of speech takes', 
   const meanings = {
     'They [run].': '走る',
     'A [cell].': '細胞',
+    'Many [people].': '人々',
+    'The [world].': '世界',
+    'A [shop].': '店',
     'It can [evaporate].': '蒸発する',
     'Read [a] book.': '一つの',
   };

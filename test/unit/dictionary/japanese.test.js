@@ -44,6 +44,23 @@ const KINDS = {
     ['わたしは[がっこう]へ行きます。', '学校', 'がっこう'],
     ['地表に出た[もの]を溶岩と呼ぶ。', '物', 'もの'],
   ],
+  'words written in katakana': [
+    ['あれは[スゴかった]。', '凄い', 'すごい', 'past'],
+    ['[ハンバーガ]を買う。', 'ハンバーガー', 'ハンバーガー'],
+  ],
+  'a kanji as a suffix, and alone': [
+    ['到着[後]は休む。', '後', 'ご'],
+    ['回路[上]のノイズ', '上', 'じょう'],
+    ['残念な[店]だ。', '店', 'みせ'],
+    ['毎日[水]を飲む。', '水', 'みず'],
+  ],
+  'words that look like a particle, or like one word with theirs': [
+    ['[彼]の本です。', '彼', 'かれ'],
+    ['[外]に出る。', '外', 'そと'],
+    ['[主に]水です。', '主に', 'おもに'],
+    ['設備を移行[し]機体を直す。', 'する', 'する', 'stem'],
+    ['熱を[だして]寝る。', '出す', 'だす', 'teForm'],
+  ],
   'grammar words of several kana': [
     ['火山[について]学ぶ。', 'について', 'について'],
     ['酸素[として]出る。', 'として', 'として'],
@@ -90,6 +107,22 @@ test('the parts of a compound are offered after it', async () => {
   const headwords = (await lookUp('ja', '植物の光[合]成')).map(({entry}) => entry.headword);
   assert.deepEqual(headwords.slice(0, 2), ['光合成', '合成']);
   assert.ok(headwords.length <= 4);
+});
+
+test('the other matches are real alternatives, and no fragments or repeats', async () => {
+  const offers = {
+    'この[条]件で': ['じょうけん'],
+    '[面]白い話': ['おもしろい', 'おもしろ'],
+    '投資[家]が来る。': ['とうしか', 'か'],
+    '毎日[水]を飲む。': ['みず', 'すい'],
+    '強制[収]容所': ['きょうせいしゅうようじょ', 'しゅうよう', 'しゅうようじょ', 'きょうせいしゅうよう'],
+  };
+  for (const [marked, readings] of Object.entries(offers)) {
+    assert.deepEqual(
+      (await lookUp('ja', marked)).map(({entry}) => entry.readings[0]),
+      readings,
+    );
+  }
 });
 
 test('rare words that only sound like the text are not offered', async () => {

@@ -8,6 +8,7 @@ import {glossAs} from './translations.js';
  * @typedef {object} Evidence
  * @property {number} familiarity Of the Japanese word.
  * @property {number} votes How many of FreeDict's senses give it.
+ * @property {number} prominence 1 for the first word of FreeDict's first sense, and less for each later one.
  * @property {number} distance From the Japanese word's main meaning, by EDICT.
  */
 
@@ -16,6 +17,7 @@ const MAX_GLOSSES = 6;
 const MAX_SCORE_GAP = 35;
 const GOOD_SCORE = 22;
 const LISTED_SCORE = 21;
+const PROMINENCE_SCORE = 11;
 const DISTANCE_WITHOUT_EDICT = 30;
 
 /** What the sources say of one headword as one part of speech. */
@@ -33,18 +35,24 @@ export class UseDraft {
 
   /**
    * @param {Translation} translation
-   * @param {{votes?: number, distance?: number}} support
+   * @param {{votes?: number, prominence?: number, distance?: number}} support
    */
-  add(translation, {votes = 0, distance = Infinity}) {
+  add(translation, {votes = 0, prominence = 0, distance = Infinity}) {
     // Two spellings of one word are one gloss.
     const spelled = (/** @type {string} */ word) => glossAs({...translation, word}, this.partOfSpeech);
     const gloss =
       translation.spellings.map(spelled).find(other => this.#evidence.has(other)) ??
       spelled(translation.word);
-    const known = this.#evidence.get(gloss) ?? {familiarity: translation.familiarity, votes: 0, distance};
+    const known = this.#evidence.get(gloss) ?? {
+      familiarity: translation.familiarity,
+      votes: 0,
+      prominence,
+      distance,
+    };
     this.#evidence.set(gloss, {
       ...known,
       votes: known.votes + votes,
+      prominence: Math.max(known.prominence, prominence),
       distance: Math.min(known.distance, distance),
     });
   }
@@ -60,10 +68,11 @@ export class UseDraft {
       return this.given;
     }
     const ranked = [...this.#evidence]
-      .map(([gloss, {familiarity, votes, distance}]) => ({
+      .map(([gloss, {familiarity, votes, prominence, distance}]) => ({
         gloss,
         score:
-          familiarity -
+          familiarity +
+          PROMINENCE_SCORE * prominence -
           (distance === Infinity ? DISTANCE_WITHOUT_EDICT : distance) +
           (votes > 0 ? LISTED_SCORE + 5 * Math.log2(1 + votes) : 0),
       }))

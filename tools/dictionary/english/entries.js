@@ -56,12 +56,12 @@ function addGrammarWords(drafts) {
  */
 function addFreeDict(drafts, articles, translations) {
   for (const {headword, partOfSpeech, senses} of articles.flatMap(text => parseArticle(text) ?? [])) {
-    for (const [position, word] of senses.flatMap(words => [...words.entries()])) {
-      drafts
-        .of(headword)
-        .as(partOfSpeech)
-        .add(translations.spelled(word), {votes: position === 0 ? 1 : 0.7});
-    }
+    senses.forEach((words, sense) =>
+      words.forEach((word, position) => {
+        const support = {votes: position === 0 ? 1 : 0.7, prominence: 1 / (1 + sense) / (1 + position)};
+        drafts.of(headword).as(partOfSpeech).add(translations.spelled(word), support);
+      }),
+    );
   }
 }
 

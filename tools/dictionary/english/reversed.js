@@ -61,7 +61,10 @@ export const reverseEntry = ({pairings, senses}) =>
  * @returns {{english: string, partsOfSpeech: PartOfSpeech[], looseness: number}}
  */
 function readGloss(gloss, grammar) {
-  const english = gloss.replace(/\s*\([^)]*\)/g, '').trim();
+  const english = gloss
+    .replace(/\s*\([^)]*\)/g, '')
+    .trim()
+    .replace(/^the (?=[a-z]+$)/, '');
   const looseness = english === gloss ? 0 : 3;
   if (!english.startsWith('to ') || !grammar.some(tag => tag.startsWith('v'))) {
     const allowed = grammar.flatMap(tag => PARTS_OF_SPEECH.filter(([tags]) => tags.test(tag)));

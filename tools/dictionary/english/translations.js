@@ -61,9 +61,13 @@ export class Translations {
    */
   spelled(word) {
     const entry = this.#bySpelling.get(word);
-    return entry
-      ? {...this.of(entry), word}
-      : {word, spellings: [word], grammar: [], familiarity: UNKNOWN_SCORE};
+    if (!entry) {
+      return {word, spellings: [word], grammar: [], familiarity: UNKNOWN_SCORE};
+    }
+    // A common word is not shown in a rare spelling: 店鋪 for 店舗.
+    const isRareSpelling =
+      entry.pairings[0].common && !entry.pairings.some(({spelling, common}) => common && spelling === word);
+    return isRareSpelling ? this.of(entry) : {...this.of(entry), word};
   }
 }
 

@@ -3,6 +3,7 @@
 /** @import {EdictEntry, EdictSense, Pairing} from './edict.js' */
 import {toKatakana} from '../../../src/api/dictionary/japanese/script.js';
 import {isUnusual, isUsuallyKana} from './edict.js';
+import {KANJI_AND_PARTICLE} from './ipadic.js';
 
 /** @typedef {{written: string, cost: number}} Writing */
 
@@ -12,6 +13,7 @@ const IRREGULAR_COST = 25;
 const UNUSUAL_COST = 30;
 const KATAKANA_COST = 30;
 const CLIPPED_COST = 80;
+const HIDDEN_PARTICLE_COST = 60;
 const CORE_BONUS = 30;
 
 /** Far more frequent than the other common words that are written or read like them. */
@@ -37,11 +39,31 @@ export function writtenCosts({pairings, senses}) {
     const baseCost = entryCost + (common ? COMMON_COST : UNCOMMON_COST) + (irregular ? IRREGULAR_COST : 0);
     const writings = spelling
       ? [...inKanji(spelling, pairing, senses), ...inKana(pairing, senses)]
-      : [{written: reading, cost: 0}];
+      : asKanaWord(reading);
     const isEveryday = common && (!spelling || isUsuallyKana(senses[0]));
-    return writings.map(({written, cost}) => ({written, cost: baseCost + cost, pairing, isEveryday}));
+    // あの and 他に have better ways to be written than 彼の and 外に, which are far likelier two words.
+    const isDoubtful =
+      !pairing.usual && (isUsuallyKana(senses[0]) || pairings.some(other => other.spelling !== spelling));
+    const particleCost = (/** @type {string} */ written) =>
+      isDoubtful && KANJI_AND_PARTICLE.test(written) ? HIDDEN_PARTICLE_COST : 0;
+    return writings.map(({written, cost}) => ({
+      written,
+      cost: baseCost + cost + particleCost(written),
+      pairing,
+      isEveryday,
+    }));
   });
 }
+
+/**
+ * Technical writing drops a loanword's last long vowel: センサ for センサー.
+ * @param {string} reading
+ * @returns {Writing[]}
+ */
+const asKanaWord = reading => [
+  {written: reading, cost: 0},
+  ...(/^[ァ-ヺー]{3,}ー$/.test(reading) ? [{written: reading.slice(0, -1), cost: CLIPPED_COST}] : []),
+];
 
 /**
  * @param {string} spelling
@@ -74,12 +96,16 @@ function inKana(pairing, senses) {
   if (!common && !sometimesKana && (reading.length > 6 || (reading.length < 3 && !usual))) {
     return [];
   }
+  const conjugates = senses[0].grammar.some(tag => /^(v[15]|adj-i$)/.test(tag));
+  const isShort = reading.length < 3 && !(common && conjugates);
   const isPlausible = sometimesKana || (common && reading.length > 3);
-  const unexpectedCost = isCore(pairing) ? 0 : (isPlausible ? 25 : 60) + (reading.length < 3 ? 30 : 0);
+  const unexpectedCost = isCore(pairing) ? 0 : (isPlausible ? 25 : 60) + (isShort ? 30 : 0);
   const cost = isUsuallyKana(senses[0]) ? (isCore(pairing) ? -CORE_BONUS : 0) : unexpectedCost;
   const inKatakana = reading.length > 1 && (common || usual || sometimesKana);
-  return [
-    {written: reading, cost},
-    ...(inKatakana ? [{written: toKatakana(reading), cost: cost + KATAKANA_COST}] : []),
-  ];
+  // A word that conjugates keeps its ending in hiragana: ハマる, スゴい.
+  const katakana =
+    conjugates && reading.length > 2
+      ? toKatakana(reading.slice(0, -1)) + reading.slice(-1)
+      : toKatakana(reading);
+  return [{written: reading, cost}, ...(inKatakana ? [{written: katakana, cost: cost + KATAKANA_COST}] : [])];
 }

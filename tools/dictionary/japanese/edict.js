@@ -3,9 +3,9 @@
  * `居る [いる] /(v1,vi) (1) (uk) to be/to exist/(v1,vi) (2) (uk) to stay/(P)/`
  */
 
-/** @import {IsUsualReading} from './ipadic.js' */
+/** @import {UsualReadings} from './ipadic.js' */
 
-/** @typedef {{spelling: string | null, reading: string, common: boolean, usual: boolean, irregular: boolean}} Pairing */
+/** @typedef {{spelling: string | null, reading: string, common: boolean, usual: boolean, usualAsSuffix: boolean, irregular: boolean}} Pairing */
 /** @typedef {{grammar: string[], notes: string[], glosses: string[]}} EdictSense */
 /** @typedef {{pairings: Pairing[], senses: EdictSense[]}} EdictEntry The likeliest pairing comes first. */
 
@@ -29,10 +29,10 @@ const NOTE = new RegExp(
 /**
  * Lines with the same meaning that share a spelling or a reading are one entry.
  * @param {string} text
- * @param {IsUsualReading} isUsualReading
+ * @param {UsualReadings} usualReadings
  * @returns {EdictEntry[]}
  */
-export function parseEdict(text, isUsualReading) {
+export function parseEdict(text, usualReadings) {
   /** @type {Map<string, Pairing[][]>} */
   const groupsByMeaning = new Map();
   for (const [, written, reading, oddities, meaning, commonMark] of text.matchAll(LINE)) {
@@ -40,7 +40,8 @@ export function parseEdict(text, isUsualReading) {
       spelling: reading ? written : null,
       reading: reading ?? written,
       common: Boolean(commonMark),
-      usual: Boolean(reading) && isUsualReading(written, reading),
+      usual: Boolean(reading) && usualReadings.alone(written, reading),
+      usualAsSuffix: Boolean(reading) && usualReadings.asSuffix(written, reading),
       irregular: /[kK]|io/.test(oddities.replace('gikun', '')),
     };
     const groups = groupsByMeaning.get(meaning) ?? [];

@@ -1,7 +1,7 @@
 /** @import {Paradigm} from '../../../src/api/dictionary/japanese/conjugation.js' */
 /** @import {Role} from '../../../src/api/dictionary/japanese/links.js' */
 /** @import {JapaneseForm, Variant} from '../../../src/api/dictionary/store.js' */
-/** @import {EdictEntry, EdictSense} from './edict.js' */
+/** @import {EdictEntry, EdictSense, Pairing} from './edict.js' */
 import {fold} from '../../../src/api/dictionary/fold.js';
 import {MAX_KEY_LENGTH} from '../../../src/api/dictionary/japanese/words.js';
 import {writtenCosts} from './costs.js';
@@ -58,6 +58,8 @@ const LATER_SENSE_COST = 7;
 const LATER_UNUSUAL_SENSE_COST = 50;
 const EXPRESSION_COST = 20;
 const GRAMMAR_WORD_BONUS = 50;
+const USUAL_SUFFIX_BONUS = 15;
+const UNMARKED_SUFFIX_BONUS = 55;
 
 /**
  * Every way in which an entry can appear in text, each at its lowest cost.
@@ -79,7 +81,8 @@ export function japaneseForms(entry, variants) {
       for (const {key, kind, cost: useCost} of usesOf(fold(written), edictSense, isEveryday)) {
         const cost =
           writtenCost +
-          useCost +
+          useCost -
+          (kind === 'suffix' ? suffixBonus(pairing, written) : 0) +
           (sense === 0 ? 0 : isUnusual(edictSense) ? LATER_UNUSUAL_SENSE_COST : LATER_SENSE_COST);
         if (key.length <= MAX_KEY_LENGTH && cost < (forms.get(`${key} ${kind}`)?.cost ?? Infinity)) {
           // A longer word means much the same after another as it does alone.
@@ -126,12 +129,27 @@ function usesOf(word, {grammar}, isEveryday) {
 }
 
 /**
+ * EDICT seldom marks as common the reading that a kanji takes after a noun.
+ * @param {Pairing} pairing
+ * @param {string} written
+ */
+function suffixBonus({spelling, common, usualAsSuffix}, written) {
+  if (!usualAsSuffix || written !== spelling) {
+    return 0;
+  }
+  return common ? USUAL_SUFFIX_BONUS : UNMARKED_SUFFIX_BONUS;
+}
+
+/**
  * @param {string} particle
  * @returns {Role}
  */
 function particleRole(particle) {
   if (particle === 'を') {
     return 'object';
+  }
+  if (/^(し|けど|けれども?)$/.test(particle)) {
+    return 'connective';
   }
   if (/^[はものとか]$/.test(particle)) {
     return 'topic';

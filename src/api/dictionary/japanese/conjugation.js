@@ -121,7 +121,7 @@ const PARADIGMS = {
     ['ねば', 'clause', ['negative', 'conditional'], 10],
     ['ぬ', 'predicate', ['negative'], 10],
     ['ざる', 'predicate', ['negative'], 20],
-    ['ん', 'predicate', ['negative'], 40],
+    ['ん', 'predicate', ['negative'], 65],
   ],
   continuative: [
     ['', 'stem', ['stem'], 20],

@@ -1,18 +1,16 @@
 /** @import {Entry, Lookup, Span} from '../../core/words.js' */
 /** @import {FoldedText} from '../fold.js' */
 /** @import {JapaneseForm, Store, StoredEntry} from '../store.js' */
-/** @import {Word} from './words.js' */
-import {bestPerEntry} from '../ranking.js';
+import {bestPerEntry, MAX_MATCHES} from '../ranking.js';
+import {candidatesAmong, distinctChoices} from './alternatives.js';
 import {wordsUnder} from './lattice.js';
 import {isKana} from './script.js';
 import {possibleWords} from './words.js';
 
 /** Words further from the tap than this no longer change how it is read. */
 const CONTEXT_LENGTH = 24;
-/** How much worse than the best a reading may be, if it rests on a few kana. Nearly any two of them are some word. */
-const MAX_EXTRA_COST_PER_KANA = 80;
-/** A word costs this much when it is short or uncommon, and written without its usual kanji. */
-const RARE_IN_KANA_COST = 190;
+/** Enough to fill the sheet once near-duplicates are dropped. */
+const MAX_ENTRIES_READ = 10;
 
 /**
  * @param {Store} store
@@ -26,19 +24,14 @@ export async function lookUpJapanese(store, folded, tap) {
 
   const words = wordsUnder(await possibleWords(store, context), context.length, tap - from);
   const best = words.reduce((a, b) => (b.cost < a.cost ? b : a));
-  const ranked = bestPerEntry(
-    words.flatMap(word =>
-      word.form && isWorthOffering(word, best, context) ? {...word, form: word.form} : [],
-    ),
-  );
+  const ranked = bestPerEntry(candidatesAmong(words, best, context), MAX_ENTRIES_READ);
   const entries = await store.entries(ranked.map(({form}) => form.entryId));
+  const choices = ranked.map((word, rank) => ({...word, entry: toEntry(entries[rank], word.form)}));
   return {
     word: inText(best),
-    matches: ranked.map((word, rank) => ({
-      ...inText(word),
-      entry: toEntry(entries[rank], word.form),
-      inflections: word.inflections,
-    })),
+    matches: distinctChoices(choices)
+      .slice(0, MAX_MATCHES)
+      .map(choice => ({...inText(choice), entry: choice.entry, inflections: choice.inflections})),
   };
 }
 
@@ -51,23 +44,6 @@ function clauseAround(text, tap) {
   const before = text.slice(Math.max(0, tap - CONTEXT_LENGTH), tap).replace(/^.*[、。]/s, '');
   const after = text.slice(tap, tap + CONTEXT_LENGTH).replace(/([、。]).*$/s, '$1');
   return {from: tap - before.length, context: before + after};
-}
-
-/**
- * @param {Word} word
- * @param {Word} best
- * @param {string} text
- */
-function isWorthOffering({start, end, cost, form}, best, text) {
-  const written = text.slice(start, end);
-  if (cost === best.cost || !isKana(written)) {
-    return true;
-  }
-  // The few kana in a name that happen to be a word say nothing about the name.
-  const isPieceOfName = !best.form && written.length <= 3;
-  const isFarFetched = written.length <= 2 && cost > best.cost + MAX_EXTRA_COST_PER_KANA * written.length;
-  const isRare = (/** @type {Word['form']} */ use) => !use || use.cost >= RARE_IN_KANA_COST;
-  return !isPieceOfName && !isFarFetched && (!isRare(form) || isRare(best.form));
 }
 
 /**

@@ -1,9 +1,9 @@
 /**
  * How a word behaves towards its neighbours. One that conjugates starts as `verb`, `intransitive` or `doing` (する
  * alone), and ends in the role that its ending gives it: `predicate`, `clause` (て, ば) or `stem`. Among particles,
- * `object` is を, and a `topic` may follow another: には, でも, への.
+ * `object` is を, a `topic` may follow another (には, でも, への), and a `connective` joins two sentences (し, けど).
  * @typedef {'noun' | 'suruNoun' | 'naAdjective' | 'number' | 'counter' | 'prefix' | 'suffix' | 'adverb'
- *   | 'determiner' | 'particle' | 'object' | 'topic' | 'finalParticle' | 'auxiliary' | 'conjunction'
+ *   | 'determiner' | 'particle' | 'object' | 'topic' | 'connective' | 'finalParticle' | 'auxiliary' | 'conjunction'
  *   | 'interjection' | 'phrase' | 'verb' | 'intransitive' | 'doing' | 'predicate' | 'clause' | 'stem'
  *   | 'pause' | 'closingMark'} Role
  */
@@ -14,6 +14,7 @@ const group = (...roles) => new Set(roles);
 const NOMINAL = group('noun', 'suruNoun', 'naAdjective', 'number', 'counter', 'suffix');
 const VERBAL = group('verb', 'intransitive');
 const PARTICLE = group('particle', 'object', 'topic');
+const SENTENCE_END = group('predicate', 'auxiliary');
 const BREAK = group('pause', 'closingMark');
 
 /**
@@ -60,6 +61,8 @@ function enteringCost(before, after) {
     case 'particle':
     case 'object':
       return startsClause || before === 'object' ? 60 : PARTICLE.has(before) ? 30 : 0;
+    case 'connective':
+      return SENTENCE_END.has(before) ? 0 : 90;
     case 'auxiliary':
       return startsClause || before === 'object' ? 60 : PARTICLE.has(before) ? 20 : 0;
     case 'counter':
@@ -87,10 +90,13 @@ function contentCost(before, after) {
   if (NOMINAL.has(before)) {
     return NOMINAL.has(after) ? 10 : 30;
   }
+  if (before === 'adverb' && after === 'noun') {
+    // The 水 of 毎日水を飲む is a word of its own, and no suffix.
+    return -25;
+  }
   if (before === 'object') {
     // 実験を行った is 行う, and 学校に行った is 行く.
     return after === 'verb' ? -10 : 15;
   }
-  const endsSentence = before === 'predicate' || before === 'auxiliary';
-  return endsSentence && (VERBAL.has(after) || after === 'adverb') ? 30 : 0;
+  return SENTENCE_END.has(before) && (VERBAL.has(after) || after === 'adverb') ? 30 : 0;
 }

@@ -19,6 +19,7 @@ const RUNS = [
   [/[ァ-ヺ][ァ-ヺー]+/g, 'noun', 170, 25],
 ];
 const UNKNOWN_LETTER_COST = 300;
+const LOOSE_SUFFIX_COST = 25;
 const CLOSING_MARK = /[\p{Pe}\p{Pf}"%]/u;
 
 /**
@@ -34,7 +35,9 @@ export async function possibleWords(store, text) {
     // The stems of する and くる are empty.
     for (let end = start; end <= Math.min(start + MAX_KEY_LENGTH, text.length); end++) {
       const key = text.slice(start, end);
-      startsOf.set(key, [...(startsOf.get(key) ?? []), start]);
+      const starts = startsOf.get(key) ?? [];
+      starts.push(start);
+      startsOf.set(key, starts);
     }
   }
   const forms = await store.japaneseForms([...startsOf.keys()]);
@@ -53,6 +56,8 @@ export async function possibleWords(store, text) {
 function wordsFrom(form, text, start) {
   const {key, kind} = form;
   const verbRole = kind === 'suru' && key === '' ? 'doing' : form.intransitive ? 'intransitive' : 'verb';
+  // The 店 of 専門店 is てん, but not that of 小さな店.
+  const isLooseSuffix = kind === 'suffix' && /^[ぁ-ん]\p{Script=Han}/u.test(text.slice(start - 1, start + 1));
   return endingsAt(text, start + key.length, kind)
     .filter(({end}) => end > start)
     .map(({end, role, inflections, cost}) => ({
@@ -60,7 +65,7 @@ function wordsFrom(form, text, start) {
       end,
       startsAs: isParadigm(kind) ? verbRole : kind,
       endsAs: role,
-      cost: form.cost + cost,
+      cost: form.cost + cost + (isLooseSuffix ? LOOSE_SUFFIX_COST : 0),
       form,
       inflections,
     }));
