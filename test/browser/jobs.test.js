@@ -139,7 +139,7 @@ test('going on without research holds when the key must be entered first', async
   assert.equal(standIn.callsOf('research').length, searches);
 });
 
-test('a cancelled card starts again', async t => {
+test('a cancelled card starts again, and asks for the key if it has gone', async t => {
   const page = await site.open(t);
   const held = holdAfterLines(t, 2);
   await startEpisode(page);
@@ -147,7 +147,12 @@ test('a cancelled card starts again', async t => {
   await seeText(page, 'Cancelled');
   held.release();
   await goBack(page);
+  await page.getByTestId('settings').click();
+  await press(page, 'Remove key');
+  await goBack(page);
   await press(page, 'Start again');
+  await page.getByTestId('api-key').fill(standIn.key);
+  await press(page, 'Save key');
   await page.getByLabel('Downloaded').waitFor();
   assert.match(await page.getByTestId('episode-card').innerText(), /Ready/);
 });

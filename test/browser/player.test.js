@@ -92,6 +92,7 @@ test('the position, the speed and the text size survive a restart', async t => {
 
 test('chapters are listed with their pages, and marked on the scrub bar', async t => {
   const {page} = await openLesson(site, t, {lineCount: 20, lineSec: 30});
+  await page.getByTestId('chapter-0').waitFor();
   assert.deepEqual(await page.getByTestId(/^chapter-\d/).allInnerTexts(), [
     '0:00\nIntroduction',
     '1:00\nCatching the light\npp. 1–2',

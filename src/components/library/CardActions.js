@@ -1,18 +1,18 @@
 import Play from 'lucide-react-native/icons/play';
 import {StyleSheet, View} from 'react-native';
-import {retryEpisode} from '../../reducers/episodes.js';
-import {useAttempt} from '../hooks.js';
 import {useAppNavigation} from '../navigation/routes.js';
+import {useRetry} from '../progress/useRetry.js';
 import {useStrings} from '../strings/index.js';
 import {space} from '../theme.js';
 import {Button} from '../ui/Button.js';
 import {ButtonRow} from '../ui/ButtonRow.js';
+import {FailureNotice} from '../ui/Notice.js';
 
 /** @param {{episode: import('../../api/core/types.js').Episode, onDelete: () => void}} props */
 export function CardActions({episode, onDelete}) {
   const t = useStrings();
   const navigation = useAppNavigation();
-  const attempt = useAttempt();
+  const {retry, refusal, keyDialog} = useRetry(episode.id);
 
   if (episode.status === 'generating' && episode.durationSec > 0) {
     return (
@@ -29,14 +29,18 @@ export function CardActions({episode, onDelete}) {
   if (episode.status === 'cancelled') {
     return (
       <View style={styles.actions}>
+        {refusal && <FailureNotice failure={refusal} />}
         <ButtonRow>
-          <Button label={t.progress.startAgain} onPress={() => attempt(retryEpisode({id: episode.id}))} />
+          <Button label={t.progress.startAgain} onPress={() => retry()} />
           <Button kind="danger" label={t.common.delete} onPress={onDelete} />
         </ButtonRow>
+        {keyDialog}
       </View>
     );
   }
   return null;
 }
 
-const styles = StyleSheet.create({actions: {paddingHorizontal: space.lg, paddingBottom: space.lg}});
+const styles = StyleSheet.create({
+  actions: {gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg},
+});

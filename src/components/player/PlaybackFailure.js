@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
-import {retryEpisode} from '../../reducers/episodes.js';
 import {selectPlaybackFailure} from '../../reducers/player.js';
-import {useAppSelector, useAttempt} from '../hooks.js';
+import {useAppSelector} from '../hooks.js';
 import {useAppNavigation} from '../navigation/routes.js';
+import {useRetry} from '../progress/useRetry.js';
 import {useStrings} from '../strings/index.js';
 import {space} from '../theme.js';
 import {Button} from '../ui/Button.js';
@@ -11,15 +11,9 @@ import {FailureNotice} from '../ui/Notice.js';
 /** @param {{episodeId: string}} props */
 export function PlaybackFailure({episodeId}) {
   const t = useStrings();
-  const attempt = useAttempt();
   const navigation = useAppNavigation();
   const failure = useAppSelector(selectPlaybackFailure);
-
-  async function recordAgain() {
-    if (await attempt(retryEpisode({id: episodeId}))) {
-      navigation.replace('Progress', {episodeId});
-    }
-  }
+  const {retry, refusal, keyDialog} = useRetry(episodeId, () => navigation.replace('Progress', {episodeId}));
 
   return (
     failure && (
@@ -29,17 +23,19 @@ export function PlaybackFailure({episodeId}) {
             <Button
               testID="record-again"
               label={t.player.recordAgain}
-              onPress={recordAgain}
+              onPress={() => retry()}
               style={styles.action}
             />
           )}
         </FailureNotice>
+        {refusal && <FailureNotice failure={refusal} />}
+        {keyDialog}
       </View>
     )
   );
 }
 
 const styles = StyleSheet.create({
-  margin: {padding: space.md},
+  margin: {gap: space.sm, padding: space.md},
   action: {alignSelf: 'flex-start', marginTop: space.xs},
 });

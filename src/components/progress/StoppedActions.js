@@ -3,16 +3,15 @@ import Ban from 'lucide-react-native/icons/ban';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {toFailure} from '../../api/core/errors.js';
-import {countSavedWords, deleteEpisode, retryEpisode} from '../../reducers/episodes.js';
+import {countSavedWords, deleteEpisode} from '../../reducers/episodes.js';
 import {useAppDispatch, useAttempt} from '../hooks.js';
 import {EpisodeDialog} from '../library/EpisodeDialog.js';
 import {useAppNavigation} from '../navigation/routes.js';
-import {KeyDialog} from '../settings/KeyDialog.js';
 import {useStrings} from '../strings/index.js';
 import {space} from '../theme.js';
 import {Button} from '../ui/Button.js';
 import {FailureNotice, Notice} from '../ui/Notice.js';
+import {useRetry} from './useRetry.js';
 
 /** @type {Failure['code'][]} */
 const MENDED_IN_SETTINGS = ['key-invalid', 'unreachable', 'model-unavailable', 'rejected'];
@@ -26,19 +25,10 @@ export function StoppedActions({episode}) {
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
   const navigation = useAppNavigation();
-  const [refusal, setRefusal] = useState(
-    /** @type {{failure: Failure, skipResearch: boolean} | null} */ (null),
-  );
+  const {retry, refusal, keyDialog} = useRetry(episode.id);
   const [confirming, setConfirming] = useState(false);
   const cancelled = episode.status === 'cancelled';
-  const failure = refusal?.failure ?? episode.failure;
-
-  function retry(skipResearch = false) {
-    setRefusal(null);
-    dispatch(retryEpisode({id: episode.id, skipResearch})).catch(error =>
-      setRefusal({failure: toFailure(error), skipResearch}),
-    );
-  }
+  const failure = refusal ?? episode.failure;
 
   async function discard() {
     // Words saved while listening would go too, so that needs a second look.
@@ -76,9 +66,7 @@ export function StoppedActions({episode}) {
         label={cancelled ? t.common.delete : t.progress.discard}
         onPress={discard}
       />
-      {refusal?.failure.code === 'key-missing' && (
-        <KeyDialog onClose={() => setRefusal(null)} onSaved={() => retry(refusal.skipResearch)} />
-      )}
+      {keyDialog}
       {confirming && <EpisodeDialog id={episode.id} step="delete" onClose={() => setConfirming(false)} />}
     </View>
   );

@@ -1,0 +1,37 @@
+/** @import {Failure} from '../../api/core/errors.js' */
+import {useState} from 'react';
+import {toFailure} from '../../api/core/errors.js';
+import {retryEpisode} from '../../reducers/episodes.js';
+import {useAppDispatch} from '../hooks.js';
+import {KeyDialog} from '../settings/KeyDialog.js';
+
+/**
+ * Retry, Start again and Record again. A browser forgets the key when it closes, so each may have to ask for it:
+ * the caller draws `keyDialog`, and shows any other `refusal`.
+ * @param {string} id
+ * @param {() => void} [onStarted]
+ */
+export function useRetry(id, onStarted) {
+  const dispatch = useAppDispatch();
+  const [refused, setRefused] = useState(
+    /** @type {{id: string, failure: Failure, skipResearch: boolean} | null} */ (null),
+  );
+  // A list reuses a card for another episode.
+  const failure = refused?.id === id ? refused.failure : null;
+  const needsKey = failure?.code === 'key-missing';
+
+  function retry(skipResearch = false) {
+    setRefused(null);
+    dispatch(retryEpisode({id, skipResearch})).then(onStarted, error =>
+      setRefused({id, failure: toFailure(error), skipResearch}),
+    );
+  }
+
+  return {
+    retry,
+    refusal: needsKey ? null : failure,
+    keyDialog: needsKey && (
+      <KeyDialog onClose={() => setRefused(null)} onSaved={() => retry(refused?.skipResearch)} />
+    ),
+  };
+}
