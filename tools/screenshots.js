@@ -9,8 +9,8 @@ const SETTLE_MS = 800;
 
 /** @type {Parameters<typeof aLesson>[0][]} */
 const EXAMPLES = [
-  {title: '第3回 光合成のしくみ', language: 'ja', lineCount: 36, lastPositionSec: 17},
-  {title: 'Photosynthesis: from light to sugar', lineCount: 74, lastPositionSec: 33, sources: SOURCES},
+  {title: '第3回 光合成のしくみ', language: 'ja', lineCount: 36, lastPositionSec: 33},
+  {title: 'Photosynthesis: from light to sugar', lineCount: 38, lastPositionSec: 33, sources: SOURCES},
   {title: 'Lecture 7: Supply and demand', lineCount: 40, lastPositionSec: 200},
   {title: '日本の火山と地震', language: 'ja', lineCount: 72},
   {title: 'The causes of the French Revolution', lineCount: 38, lastPositionSec: 304},
@@ -32,7 +32,7 @@ async function capture(name) {
 }
 
 await page.getByText(lessons[0].episode.title).click();
-await tapText(page, 2, /吸収/);
+await tapText(page, 4, /込まれ/);
 await page.getByTestId('senses').waitFor();
 await capture('dictionary');
 await goBack(page);

@@ -21,7 +21,7 @@ const PROMINENCE_SCORE = 11;
 const DISTANCE_WITHOUT_EDICT = 30;
 
 /** What the sources say of one headword as one part of speech. */
-export class UseDraft {
+class UseDraft {
   /** @type {Map<string, Evidence>} */
   #evidence = new Map();
   /** Glosses that take the place of the evidence. @type {string[]} */
