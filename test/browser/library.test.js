@@ -6,15 +6,13 @@ import {siteForSuite} from '../support/suite.js';
 
 const site = await siteForSuite();
 
-/** The cards in reading order, which is not always their order in a recycled list. */
+/** The cards in the order that a keyboard or a screen reader meets them. */
 const cards = page =>
   shown(page, 'episode-card').evaluateAll(elements =>
-    elements
-      .map(card => ({
-        ...card.getBoundingClientRect().toJSON(),
-        title: card.querySelector('[data-testid="card-title"]').textContent,
-      }))
-      .sort((a, b) => a.top - b.top || a.left - b.left),
+    elements.map(card => ({
+      ...card.getBoundingClientRect().toJSON(),
+      title: card.querySelector('[data-testid="card-title"]').textContent,
+    })),
   );
 
 async function expectEventually(read, expected) {

@@ -19,7 +19,12 @@ test('either edge of a character looks up that character’s word, and the blank
   const {page} = await openLesson(site, t, {language: 'ja'});
   const text = page.getByTestId('segment-0').getByTestId('line-text');
   const box = await text.boundingBox();
-  const fontSize = 20;
+  // Without a Japanese font, the placeholder glyphs are narrower than an em.
+  const characterWidth = await text.evaluate(element => {
+    const range = document.createRange();
+    range.selectNodeContents(element);
+    return range.getBoundingClientRect().width / element.textContent.length;
+  });
   // 葉はどうやって栄養を作るのでしょうか。
   for (const [characters, word] of [
     [7.1, '栄養'],
@@ -27,7 +32,7 @@ test('either edge of a character looks up that character’s word, and the blank
     [8.9, '栄養'],
     [9.1, 'を'],
   ]) {
-    await page.mouse.click(box.x + characters * fontSize, box.y + 2);
+    await page.mouse.click(box.x + characters * characterWidth, box.y + 2);
     await page.getByTestId('marked-word').getByText(word, {exact: true}).waitFor();
   }
   assert.deepEqual(await text.boundingBox(), box, 'The tapped line stays where it is.');

@@ -38,11 +38,11 @@ export const EpisodeGrid = memo(
             <Button label={t.library.clearSearch} onPress={() => onSearch('')} />
           </EmptyState>
         ) : (
+          // Cards are keyed by place. Keyed by episode, a browser would leave them in their old tab order.
           <FlashList
             ref={list}
             data={ids}
             renderItem={renderCard}
-            keyExtractor={String}
             drawDistance={DRAW_DISTANCE}
             numColumns={compact ? 1 : wide ? 3 : 2}
             maintainVisibleContentPosition={START_AT_TOP}

@@ -4,7 +4,7 @@ import {counted} from './format.js';
 export const en = {
   title: 'New Episode',
   choosePdf: 'Choose a PDF',
-  chooseAnother: 'Choose another',
+  chooseAnother: 'Change',
   limits: 'Up to 30 MB and 200 pages. It is read on this device.',
   reading: 'Reading the PDF',
   pageCount: (/** @type {number} */ pages) => counted(pages, 'page'),
