@@ -63,7 +63,11 @@ test('the demo does no research', async t => {
 });
 
 test('a sentence that quotes a question is not cut after the quotation', () => {
-  const sentences = ['実装していて「あれ？確率はどれだっけ？」と迷った。', '「分かった。」', '次へ進む。'];
+  const sentences = [
+    '実装していて「あれ？確率はどれだっけ？」と迷った。',
+    '彼は言った「分かった。」',
+    '次へ進む。',
+  ];
   assert.deepEqual(
     splitSentences(sentences.join('')).map(({text}) => text),
     sentences,
