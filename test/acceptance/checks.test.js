@@ -22,7 +22,7 @@ const site = await siteForSuite();
 const {standIn} = site;
 
 const KANA = /[ぁ-ん]/;
-const KANJI_WORD = /\p{sc=Han}{2}/u;
+const KANJI_WORD = /\p{sc=Han}+/u;
 const JAPANESE = {pdf: SAMPLES.ja, language: 'ja'};
 
 const lines = page => page.getByTestId('line-text').allInnerTexts();

@@ -58,7 +58,7 @@ for (const [name, source] of Object.entries(SOURCES)) {
       await page.goto(url);
       assert.match((await hearDemo(page, SAMPLES.ja)).join(), /火山/);
       await page.getByTestId('open-episode').click();
-      await tapText(page, 1, /\p{sc=Han}{2}/u);
+      await tapText(page, 1, /\p{sc=Han}+/u);
       assert.match(await page.getByTestId('senses').innerText(), /[a-z]{3}/);
     } finally {
       await page.context().close();

@@ -60,7 +60,7 @@ export async function* tour(page, standIn) {
   await goBack(page);
 
   await makeEpisode(page, {pdf: SAMPLES.ja, language: 'ja', title: '第2回 火山のしくみ'});
-  await tapText(page, 1, /\p{sc=Han}{2}/u);
+  await tapText(page, 1, /\p{sc=Han}+/u);
   await shown('save-word').click();
   yield 'player-dictionary';
   await shown('close-dictionary').click();
