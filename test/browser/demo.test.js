@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import path from 'node:path';
 import {test} from 'node:test';
 import {startServer} from '../../tools/server/server.js';
 import {buildSite} from '../../tools/site/build.js';
