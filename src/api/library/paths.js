@@ -1,4 +1,5 @@
 /** @import {LineKey} from '../core/types.js' */
+import {lineId} from '../core/timeline.js';
 
 export const EPISODES_FOLDER = 'episodes';
 
@@ -15,7 +16,7 @@ export const partsFolder = episodeId => `${episodeFolder(episodeId)}/parts`;
  * @param {string} episodeId
  * @param {LineKey} key
  */
-export const partPath = (episodeId, {chapter, line}) => `${partsFolder(episodeId)}/${chapter}-${line}.wav`;
+export const partPath = (episodeId, key) => `${partsFolder(episodeId)}/${lineId(key)}.wav`;
 
 /**
  * The copy of a PDF that waits to be read by the service.
