@@ -2,15 +2,13 @@ import {BYTES_PER_SECOND, SAMPLE_RATE} from '../../../src/api/core/audioFormat.j
 import {wavHeader} from '../../../src/api/generation/wav.js';
 import {createLibrary} from '../../../src/api/library/index.js';
 import {joinedAudioPath} from '../../../src/api/library/paths.js';
+import {chapterTable, lineTable, sourceTable} from '../../../src/api/library/scriptTables.js';
 import {Table} from '../../../src/api/library/table.js';
 import {device} from '../../../src/api/platform/device/index.web.js';
 import {files} from '../../../src/api/platform/files/index.web.js';
 import {writeStoredFile} from '../../../src/api/platform/files/opfs.web.js';
 import {sqlite} from '../../../src/api/platform/sqlite/index.web.js';
 
-const chapterTable = new Table('chapters', {json: ['pages'], flags: ['complete']});
-const lineTable = new Table('segments', {json: ['pages', 'sourceIds']});
-const sourceTable = new Table('researchSources');
 const savedWordTable = new Table('savedWords', {json: ['senses']});
 
 function* wavChunks({episode, lines}) {
